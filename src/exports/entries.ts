@@ -1,0 +1,71 @@
+import * as z from 'zod';
+
+import { inBatches, type Pace } from '../utils/pace';
+import { Blocked } from './problems';
+import { UNDATED, type FollowList, type ListName } from './types';
+
+const text = z.string().nullish();
+const details = z.object({ href: text, value: text, timestamp: z.unknown().optional() });
+// Compiled, zod checks an entry ten times faster on an engine without a JIT.
+const entrySchema = z.compile(details.extend({ title: text, string_list_data: z.array(details).nullish() }));
+
+const LONGEST_NAME = 200;
+/** Control characters and half surrogates would not come back from the database as they went in. */
+const UNSTORABLE = /[\0-\x1f\ud800-\udfff]/u;
+const YEAR_2100 = 4_102_444_800;
+
+function nameInLink(href: string): string {
+  const path = href.split(/[?#]/, 1)[0].replace(/^\w+:\/\/[^/]*/, '');
+  const name = path.split('/').filter(Boolean).pop() ?? '';
+  return name === '_u' ? '' : name;
+}
+
+/**
+ * The entries of a list file, or null if the file belongs to Threads. A list may be bare or wrapped,
+ * and a list of one may come without its array.
+ */
+export function parseListFile(bytes: Uint8Array, list: ListName, file: string): unknown[] | null {
+  let content: unknown;
+  try {
+    content = JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    throw new Blocked('damaged-json', file);
+  }
+  if (typeof content === 'object' && content !== null && !Array.isArray(content)) {
+    if (Object.keys(content).some((key) => key.startsWith('text_post_app'))) return null;
+    content = Reflect.get(content, `relationships_${list}`) ?? content;
+  }
+  return Array.isArray(content) ? content : [content];
+}
+
+/** Adds the readable entries to the list, and returns how many were malformed. */
+export async function addEntries(list: FollowList, entries: unknown[], pace: Pace): Promise<number> {
+  const { names, seconds, indexOf } = list;
+  let skipped = 0;
+  await inBatches(entries.length, pace, (from, to) => {
+    for (let i = from; i < to; i++) {
+      const entry = entries[i];
+      if (!z.validate(entrySchema, entry)) {
+        skipped++;
+        continue;
+      }
+      const { value, href, timestamp } = entry.string_list_data?.[0] ?? entry;
+      const name = (value?.trim() || entry.title?.trim() || nameInLink(href ?? '')).toLowerCase();
+      if (name === '' || name.length > LONGEST_NAME || UNSTORABLE.test(name)) {
+        skipped++;
+        continue;
+      }
+      const time = typeof timestamp === 'number' ? timestamp : typeof timestamp === 'string' ? +timestamp : 0;
+      const since = time >= 1 && time < YEAR_2100 ? Math.floor(time) : UNDATED;
+
+      const known = indexOf.get(name);
+      if (known === undefined) {
+        indexOf.set(name, names.push(name) - 1);
+        seconds.push(since);
+      } else if (since > seconds[known]) {
+        seconds[known] = since;
+      }
+    }
+  });
+  return skipped;
+}
