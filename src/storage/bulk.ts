@@ -1,0 +1,70 @@
+// Each call into SQLite crosses to native code, so rows travel in batches, as one JSON text each.
+import { inBatches, type Pace } from '../utils/pace';
+import type { Sql, SqlValue } from './database';
+
+const ROWS_PER_CALL = 5000;
+
+export const LIST_ID = { followers: 0, following: 1 } as const;
+
+/** `columns` maps each column to its SQL, in which `$0`, `$1`... are the cells of a row. */
+export async function insertRows(
+  sql: Sql,
+  table: string,
+  columns: Record<string, string | number>,
+  rows: readonly SqlValue[][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const values = Object.values(columns)
+    .join()
+    .replace(/\$(\d+)/g, 'value->>$1');
+  const statement = `INSERT INTO ${table} (${Object.keys(columns).join()}) SELECT ${values} FROM jsonb_each(?)`;
+  await sql.run(statement, [JSON.stringify(rows)]);
+}
+
+/** Columns that take a row's cells in order. */
+export function inOrder(...names: string[]): Record<string, string> {
+  return Object.fromEntries(names.map((name, i) => [name, `$${i}`]));
+}
+
+export function inCalls(
+  count: number,
+  pace: Pace,
+  work: (from: number, to: number) => unknown,
+): Promise<void> {
+  return inBatches(count, pace, work, ROWS_PER_CALL);
+}
+
+/** Selects the expressions as one array each. `source` is the query from FROM onwards. */
+export async function selectColumns<Columns extends unknown[][]>(
+  sql: Sql,
+  expressions: string[],
+  source: string,
+  params: SqlValue[] = [],
+): Promise<Columns> {
+  const arrays = expressions.map((expression, i) => `json_group_array(${expression}) AS c${i}`);
+  const [row] = await sql.all<Record<string, string>>(`SELECT ${arrays.join()} FROM ${source}`, params);
+  return expressions.map((_, i) => JSON.parse(row[`c${i}`])) as Columns;
+}
+
+/** Selects rows as arrays. `source` is the query from FROM onwards. */
+export async function selectRows<Row extends SqlValue[]>(
+  sql: Sql,
+  expressions: string,
+  source: string,
+  params: SqlValue[] = [],
+): Promise<Row[]> {
+  const [rows] = await selectColumns<[Row[]]>(sql, [`json_array(${expressions})`], source, params);
+  return rows;
+}
+
+/** Calls `work` with SQL conditions that cover the table's ids, one batch each. */
+export async function inIdRanges(
+  sql: Sql,
+  table: string,
+  pace: Pace,
+  work: (range: string) => Promise<unknown>,
+  size: number = 2 * ROWS_PER_CALL,
+): Promise<void> {
+  const [{ last }] = await sql.all<{ last: number | null }>(`SELECT max(id) AS last FROM ${table}`);
+  await inBatches(last ?? 0, pace, (from, to) => work(`id > ${from} AND id <= ${to}`), size);
+}
