@@ -1,0 +1,66 @@
+import { ROW_TABLES, type BackupContents } from '../backup/contents';
+import type { Settings } from '../settings/settings';
+import { createPace, type Pace } from '../utils/pace';
+import { inCalls, inIdRanges, inOrder, insertRows, selectRows } from './bulk';
+import type { Database, Sql, SqlValue } from './database';
+import { replay } from './historyStore';
+import { clearAccounts } from './ledgerStore';
+import { writeSettings } from './settingsStore';
+import { insertSnapshot, readSnapshotRecords } from './snapshots';
+
+const TABLES = {
+  runs: { table: 'runs', columns: ['list', 'name', 'since', 'begins', 'ends'] },
+  marks: { table: 'marks', columns: ['id', 'ignored'] },
+  anchors: { table: 'anchors', columns: ['mark_id', 'list', 'name', 'since'] },
+  cleanupActions: { table: 'cleanup_actions', columns: ['mark_id', 'at_ms'] },
+};
+
+export async function dumpAll(sql: Sql, pace: Pace): Promise<Omit<BackupContents, 'settings'>> {
+  async function rowsOf<Row extends SqlValue[]>(key: keyof typeof TABLES): Promise<Row[]> {
+    const { table, columns } = TABLES[key];
+    const rows: Row[] = [];
+    await inIdRanges(sql, table, pace, async (range) => {
+      rows.push(...(await selectRows<Row>(sql, columns.join(), `${table} WHERE ${range}`)));
+    });
+    return rows;
+  }
+  return {
+    snapshots: await readSnapshotRecords(sql),
+    runs: await rowsOf('runs'),
+    marks: await rowsOf('marks'),
+    anchors: await rowsOf('anchors'),
+    cleanupActions: await rowsOf('cleanupActions'),
+  };
+}
+
+async function clearAll(sql: Sql, settings: Settings, pace: Pace): Promise<void> {
+  await clearAccounts(sql, pace);
+  for (const table of ['cleanup_actions', 'anchors', 'marks', 'runs', 'snapshots']) {
+    await sql.exec(`DELETE FROM ${table}`);
+    await pace.rest();
+  }
+  await writeSettings(sql, settings);
+}
+
+/** Replaces everything, settings included, in one transaction. */
+export function restoreAll(db: Database, contents: BackupContents, pace: Pace): Promise<void> {
+  return db.write(async (sql) => {
+    await clearAll(sql, contents.settings, pace);
+    for (const [index, record] of contents.snapshots.entries()) await insertSnapshot(sql, record, index + 1);
+    for (const key of ROW_TABLES) {
+      const { table, columns } = TABLES[key];
+      const rows = contents[key];
+      await inCalls(rows.length, pace.share(0, 0.2), (from, to) =>
+        insertRows(sql, table, inOrder(...columns), rows.slice(from, to)),
+      );
+    }
+    await replay(sql, pace.share(0.2, 1));
+  });
+}
+
+/** Leaves only `settings`. `secure_delete` overwrites what is deleted, so nothing stays readable in the file. */
+export async function eraseAll(db: Database, settings: Settings): Promise<void> {
+  await db.write((sql) => clearAll(sql, settings, createPace()));
+  // This only gives the space back. The data is gone whether it works or not.
+  await db.read((sql) => sql.exec('VACUUM')).catch(() => undefined);
+}
