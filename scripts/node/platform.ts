@@ -1,10 +1,11 @@
 // What the phone supplies to the app's core, supplied by Node: files, SHA-256 and SQLite.
-import { createHash } from 'node:crypto';
+import { createHash, getRandomValues } from 'node:crypto';
 import { closeSync, fstatSync, openSync, readdirSync, readSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import BetterSqlite from 'better-sqlite3';
 
+import type { Crypto } from '../../src/backup/container';
 import type { PickedFile } from '../../src/exports/types';
 import type { Sql, SqlValue } from '../../src/storage/database';
 import type { Sha256 } from '../../src/utils/digest';
@@ -49,3 +50,8 @@ export function connect(file: string = ':memory:'): Sql & { close(): void } {
     close: () => void connection.close(),
   };
 }
+
+export const nodeCrypto: Crypto = {
+  sha256,
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+};

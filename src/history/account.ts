@@ -30,8 +30,19 @@ export function listedIn(account: Account, list: ListName): Follow | undefined {
   return account.follows.find((follow) => follow.list === list && isListed(follow));
 }
 
+/** Breaks ties, so that the order of an export's entries never decides anything. */
+export function byListAndName(a: Follow, b: Follow): number {
+  const [first, second] = a.list === b.list ? [a.name, b.name] : [a.list, b.list];
+  return Number(first > second) - Number(first < second);
+}
+
 /** Orders follows by how lately an export listed them, latest first. */
 export function byLatestListing(a: Follow, b: Follow): number {
   const latest = Number.MAX_SAFE_INTEGER;
-  return (b.lastSeen ?? latest) - (a.lastSeen ?? latest) || b.since - a.since || b.firstSeen - a.firstSeen;
+  return (
+    (b.lastSeen ?? latest) - (a.lastSeen ?? latest) ||
+    b.since - a.since ||
+    b.firstSeen - a.firstSeen ||
+    byListAndName(a, b)
+  );
 }

@@ -2,7 +2,7 @@ import { UNDATED, type ListName, type Pairs } from '../exports/types';
 import { inBatches, type Pace } from '../utils/pace';
 import { followsIn, isListed, otherList } from './account';
 import { coveredFrom } from './coverage';
-import { releaseListed } from './identity';
+import { releaseListed, resume } from './identity';
 import type { Ledger } from './ledger';
 import type { Matches } from './matching';
 import { Arrival, type Follow, type JudgedSnapshot, type Snapshot } from './types';
@@ -49,7 +49,7 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
         last.since = since;
         last.beginsAt = Math.min(last.beginsAt, since);
       }
-      return ledger.relist(last, name);
+      return resume(ledger, last, name);
     }
 
     const followedAgain =

@@ -36,9 +36,16 @@ export function releaseListed(ledger: Ledger, account: Account, list: Follow['li
   if (stale) move(ledger, [stale], ledger.create(stale.name));
 }
 
+/** Lists a known follow again, under this name. */
+export function resume(ledger: Ledger, follow: Follow, name: string): void {
+  releaseListed(ledger, follow.account, follow.list);
+  ledger.relist(follow, name);
+}
+
 /** `renamed` has just given its account a name that the other list already knew as another account's. */
 export function mergeNamesake(ledger: Ledger, renamed: Follow): void {
   const { account, list } = renamed;
+  if (renamed.name !== account.name) return;
   const namesake = ledger.listed(otherList(list), account.name)?.account;
   if (!namesake || namesake === account || namesake.name !== account.name) return;
 

@@ -3,7 +3,7 @@
 import { LISTS, perList, UNDATED, type ListName, type PerList } from '../exports/types';
 import { forEachPaced, inBatches, type Pace } from '../utils/pace';
 import { isDeleted, isListed, listedIn, otherList } from './account';
-import { mergeNamesake, rename, splitOffSuccessor } from './identity';
+import { mergeNamesake, rename, resume, splitOffSuccessor } from './identity';
 import type { Ledger } from './ledger';
 import { Arrival, type Account, type Delta, type Follow } from './types';
 
@@ -25,7 +25,7 @@ type Matching = {
 };
 
 async function groupBySecond(ledger: Ledger, delta: Delta, pace: Pace): Promise<Group[]> {
-  const groups: Group[] = [];
+  let groups: Group[] = [];
   for (const list of LISTS) {
     const { names, seconds } = delta[list].appeared;
     const bySecond = new Map<number, Group>();
@@ -36,11 +36,12 @@ async function groupBySecond(ledger: Ledger, delta: Delta, pace: Pace): Promise<
         if (!group) {
           group = { list, names: new Set(), absent: ledger.absentAt(list, seconds[i]) };
           bySecond.set(seconds[i], group);
-          groups.push(group);
         }
         group.names.add(names[i]);
       }
     });
+    const ascending = Float64Array.from(bySecond.keys()).sort();
+    groups = groups.concat(Array.from(ascending).flatMap((second) => bySecond.get(second) ?? []));
   }
   return groups;
 }
@@ -65,7 +66,7 @@ function claim(matching: Matching, group: Group, follow: Follow, name: string): 
   const lagging = name === follow.name && listedIn(follow.account, otherList(group.list)) !== undefined;
   if (name !== follow.account.name && !lagging)
     matching.renaming.set(follow, lastListing(matching, follow.account));
-  ledger.relist(follow, name);
+  resume(ledger, follow, name);
   group.names.delete(name);
   matching.matches[group.list].set(name, 'continued');
 }
