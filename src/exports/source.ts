@@ -8,7 +8,7 @@ export type Source = {
   bytes(offset: number, length: number): Promise<Uint8Array>;
 };
 
-export async function withSource<T>(file: PickedFile, use: (source: Source) => Promise<T>): Promise<T> {
+export async function withSource<T>(file: PickedFile, work: (source: Source) => Promise<T>): Promise<T> {
   const { name } = file;
   const unreadable = (): never => {
     throw new Blocked('unreadable', name);
@@ -22,7 +22,7 @@ export async function withSource<T>(file: PickedFile, use: (source: Source) => P
   }
 
   try {
-    return await use({ name, size: open.size, bytes });
+    return await work({ name, size: open.size, bytes });
   } finally {
     open.close();
   }

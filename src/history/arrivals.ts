@@ -5,7 +5,7 @@ import { coveredFrom } from './coverage';
 import { releaseListed, resume } from './identity';
 import type { Ledger } from './ledger';
 import type { Matches } from './matching';
-import { Arrival, type Follow, type JudgedSnapshot, type Snapshot } from './types';
+import { Arrival, type ArrivalKind, type Follow, type JudgedSnapshot, type Snapshot } from './types';
 
 type Arrivals = {
   list: ListName;
@@ -54,7 +54,7 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
 
     const followedAgain =
       last !== undefined && !isListed(last) && last.endedBy === null && since > last.since;
-    let arrival: Arrival = since >= firstNewSecond || followedAgain ? Arrival.new : Arrival.earlier;
+    let arrival: ArrivalKind = since >= firstNewSecond || followedAgain ? Arrival.new : Arrival.earlier;
     if (since === UNDATED) arrival = undatedArrival;
     if (match === 'unclear') arrival = Arrival.unclear;
     const ownDate = since !== UNDATED && since < exportedAt && match !== 'unclear';

@@ -40,7 +40,7 @@ export const Arrival = {
   /** It has no date and need not be new. */
   undated: 3,
 } as const;
-export type Arrival = (typeof Arrival)[keyof typeof Arrival];
+export type ArrivalKind = (typeof Arrival)[keyof typeof Arrival];
 
 /** One unbroken follow, through any renames and absences. Exports are given by position. */
 export type Follow = {
@@ -51,7 +51,7 @@ export type Follow = {
   name: string;
   /** Where it enters the curve and the trend. */
   beginsAt: number;
-  arrival: Arrival;
+  arrival: ArrivalKind;
   firstSeen: number;
   /** Null while the latest export lists it. */
   lastSeen: number | null;

@@ -1,14 +1,35 @@
 import { countHour, HOURLY_LIMIT } from '../cleanup/hourlyLimit';
 import type { Database, Sql } from './database';
 import { markOf } from './marks';
+import { countAccounts, listAccounts, type ListedAccount } from './queries/accounts';
 import { selectionSql } from './queries/selections';
+import { readLatestSnapshots } from './snapshots';
 
-export async function readLatestActions(sql: Sql): Promise<number[]> {
+type Cleanup = {
+  /** Clean-up is closed while some followers are unknown. */
+  open: boolean;
+  next: ListedAccount | undefined;
+  waiting: number;
+  /** The latest actions, newest first. */
+  actionsMs: number[];
+};
+
+async function readLatestActions(sql: Sql): Promise<number[]> {
   const rows = await sql.all<{ at_ms: number }>(
     'SELECT at_ms FROM cleanup_actions ORDER BY at_ms DESC LIMIT ?',
     [HOURLY_LIMIT],
   );
   return rows.map((row) => row.at_ms);
+}
+
+export async function readCleanup(sql: Sql, skipped: number): Promise<Cleanup> {
+  const [latest] = await readLatestSnapshots(sql);
+  return {
+    open: latest?.complete ?? true,
+    next: (await listAccounts(sql, { kind: 'cleanup' }, { limit: skipped + 1 }))[skipped],
+    waiting: await countAccounts(sql, { kind: 'cleanup' }),
+    actionsMs: await readLatestActions(sql),
+  };
 }
 
 /** Records Done, unless the hour is full or the account has left the queue, as on a double tap. */

@@ -2,7 +2,7 @@
 import { LISTS } from '../exports/types';
 import { isDeleted } from '../history/account';
 import { Ledger } from '../history/ledger';
-import { Arrival, type Account, type Delta } from '../history/types';
+import { Arrival, type Account, type ArrivalKind, type Delta } from '../history/types';
 import type { Pace } from '../utils/pace';
 import { inCalls, inOrder, insertRows, LIST_ID, selectColumns, selectRows } from './bulk';
 import type { Sql, SqlValue } from './database';
@@ -30,7 +30,7 @@ type FollowRow = [
   number,
   string | null,
   number,
-  Arrival,
+  ArrivalKind,
   number,
   Nullable,
   Nullable,

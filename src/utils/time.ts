@@ -9,3 +9,9 @@ export function nowInSeconds(): number {
 export function wholeDaysBetween(earlier: number, later: number): number {
   return Math.floor((later - earlier) / DAY);
 }
+
+/** YYYY-MM-DD in the local time zone. It runs for each row of a CSV, where dayjs is too slow. */
+export function isoDay(time: number): string {
+  const date = new Date(time * 1000);
+  return new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+}

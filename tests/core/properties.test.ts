@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { simulateExports } from '../../scripts/node/simulatedYear';
 import { Simulation } from '../../src/sample/simulation';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { codeOf } from '../../src/exports/problems';
 import { followerEntries, LIST_FOLDER } from '../../src/sample/inventedExport';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Set FUZZ_RUNS and FUZZ_SEED to search further than CI does. */
 export const fuzzing = (numRuns) => ({

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { AppText } from '../../src/components/AppText';
+import { Callout } from '../../src/components/Callout';
+import { Segments } from '../../src/components/Segments';
+import { TabScreen } from '../../src/components/TabScreen';
+import { TrendBars } from '../../src/components/TrendBars';
+import { PERIOD_UNITS } from '../../src/history/periods';
+import { useAppState } from '../../src/hooks/useAppState';
+import { useQuery } from '../../src/hooks/useQuery';
+import { useTexts } from '../../src/hooks/useTexts';
+import { periodName } from '../../src/i18n/periodNames';
+import { uiChanged } from '../../src/state/slices';
+import type { Sql } from '../../src/storage/database';
+import { readTrend } from '../../src/storage/queries/timeSeries';
+import { readLatestSnapshots } from '../../src/storage/snapshots';
+import { shared } from '../../src/theme/shared';
+
+export default function TrendScreen(): ReactNode {
+  const texts = useTexts();
+  const { t, format } = texts;
+  const dispatch = useDispatch();
+  const chosen = useAppState((state) => state.ui.trendUnit);
+  const onlyOneExport = useQuery(readLatestSnapshots)?.length === 1;
+  const trend = useQuery(
+    useCallback(async (sql: Sql) => ({ unit: chosen, rows: await readTrend(sql, chosen) }), [chosen]),
+  );
+  const { unit = chosen, rows = [] } = trend ?? {};
+  const longest = rows.reduce((most, row) => Math.max(most, row.lost ?? 0, row.gained), 1);
+
+  const header = (
+    <View style={[shared.stack, styles.header]}>
+      <Segments
+        values={PERIOD_UNITS}
+        current={chosen}
+        label={(each) => t(`trend.${each}`)}
+        onChange={(trendUnit) => dispatch(uiChanged({ trendUnit }))}
+      />
+      {onlyOneExport ? (
+        <Callout body={t('secondExport.trend')} />
+      ) : (
+        <AppText kind="note">{t('trend.note')}</AppText>
+      )}
+    </View>
+  );
+  return (
+    <TabScreen title={t('tabs.trend')} list>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => `${unit} ${row.start}`}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={shared.inset}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => (
+          <TrendBars
+            row={item}
+            title={periodName(texts, unit, item)}
+            note={unit === 'week' ? `${format.day(item.start)} – ${format.day(item.end - 1)}` : undefined}
+            longest={longest}
+            onPress={() => {
+              const side = item.lost ? 'lostIn' : 'gainedIn';
+              router.navigate({ pathname: '/period', params: { unit, start: item.start, side } });
+            }}
+          />
+        )}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: 10 },
+});

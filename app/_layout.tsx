@@ -1,0 +1,37 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { AppColumn } from '../src/components/frame/AppColumn';
+import { CrashGuard } from '../src/components/frame/CrashGuard';
+import { DataProvider } from '../src/components/frame/DataProvider';
+import { PromptProvider } from '../src/components/frame/PromptProvider';
+import { PurchaseGate } from '../src/components/frame/PurchaseGate';
+import { SampleBanner } from '../src/components/frame/SampleBanner';
+import { Screens } from '../src/components/frame/Screens';
+import { Startup } from '../src/components/frame/Startup';
+import { storeEntitlement } from '../src/purchase/storeEntitlement';
+
+void preventAutoHideAsync();
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppColumn>
+      <Startup>
+        {(db) => (
+          <CrashGuard>
+            <PromptProvider>
+              <PurchaseGate entitlement={storeEntitlement}>
+                <DataProvider own={db}>
+                  <SampleBanner />
+                  <Screens />
+                </DataProvider>
+              </PurchaseGate>
+            </PromptProvider>
+          </CrashGuard>
+        )}
+      </Startup>
+    </AppColumn>
+  );
+}

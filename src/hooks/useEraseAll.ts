@@ -1,0 +1,31 @@
+import { useDispatch } from 'react-redux';
+
+import { clearCachedFiles } from '../platform/files';
+import { defaultSettings } from '../settings/settings';
+import { settingsChanged } from '../state/slices';
+import { eraseAll } from '../storage/wholeDatabase';
+import { useAction } from './useAction';
+import { useAppState } from './useAppState';
+import { useData } from './useData';
+import { usePrompts } from './usePrompts';
+import { useTexts } from './useTexts';
+
+/** Deletes all data after a confirmation. Only the language stays, so that the app remains readable. */
+export function useEraseAll(): () => void {
+  const run = useAction();
+  const dispatch = useDispatch();
+  const { own } = useData();
+  const { confirm } = usePrompts();
+  const { t } = useTexts();
+  const language = useAppState((state) => state.settings.language);
+
+  return () =>
+    void run(async () => {
+      if (!(await confirm(t('erase.question'), t('erase.body'), { label: t('common.delete'), danger: true })))
+        return;
+      const settings = defaultSettings(language);
+      await eraseAll(own, settings);
+      dispatch(settingsChanged(settings));
+      clearCachedFiles();
+    });
+}

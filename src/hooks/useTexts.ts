@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { formatsFor, type Formats } from '../i18n/formats';
+
+export type Texts = { t: TFunction; format: Formats; language: string };
+
+const formats: Record<string, Formats> = {};
+
+export function useTexts(): Texts {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  return { t, format: formatsOf(language), language };
+}
+
+function formatsOf(language: string): Formats {
+  return (formats[language] ??= formatsFor(language));
+}

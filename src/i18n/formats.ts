@@ -1,0 +1,28 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/de';
+import 'dayjs/locale/es';
+import 'dayjs/locale/it';
+import 'dayjs/locale/pl';
+import 'dayjs/locale/pt-br';
+import localizedFormat from 'dayjs/plugin/localizedFormat';
+
+dayjs.extend(localizedFormat);
+
+export type Formats = {
+  number(value: number): string;
+} & Record<'date' | 'day' | 'month' | 'shortMonth' | 'year' | 'clock', (time: number) => string>;
+
+export function formatsFor(language: string): Formats {
+  const numbers = new Intl.NumberFormat(language);
+  const as = (pattern: string) => (time: number) =>
+    dayjs.unix(time).locale(language.toLowerCase()).format(pattern);
+  return {
+    number: (value) => numbers.format(value),
+    date: as('ll'),
+    day: as({ en: 'MMM D', de: 'D. MMM' }[language] ?? 'D MMM'),
+    month: as('MMMM YYYY'),
+    shortMonth: as('MMM YYYY'),
+    year: as('YYYY'),
+    clock: as('LT'),
+  };
+}

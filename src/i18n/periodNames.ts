@@ -1,0 +1,6 @@
+import { isoWeekOf, type Period, type PeriodUnit } from '../history/periods';
+import type { Texts } from '../hooks/useTexts';
+
+export function periodName({ t, format }: Texts, unit: PeriodUnit, { start }: Period): string {
+  return unit === 'week' ? t('trend.weekOf', isoWeekOf(start)) : format[unit](start);
+}
