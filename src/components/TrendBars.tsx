@@ -23,14 +23,10 @@ export function TrendBars({
     count === 0 ? '0' : `${sign}${format.number(count)}`;
   const bar = (count: number, backgroundColor: string): ReactNode =>
     count > 0 && <View style={[styles.bar, { width: `${(60 * count) / longest}%`, backgroundColor }]} />;
-  const spoken = t('trend.row', {
-    period: [title, note].filter(Boolean).join(', '),
-    lost: lost ?? t('trend.unknown'),
-    gained,
-  });
+  const spoken = t('trend.row', { lost: lost ?? t('trend.unknown'), gained });
 
   return (
-    <Tappable aria-label={spoken} onPress={onPress} style={[shared.ruled, styles.row]}>
+    <Tappable accessibilityHint={spoken} onPress={onPress} style={[shared.ruled, styles.row]}>
       <View style={styles.titles}>
         <AppText kind="row">{title}</AppText>
         {note ? <AppText kind="note">{note}</AppText> : null}

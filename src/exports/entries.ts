@@ -9,6 +9,10 @@ const details = z.object({ href: text, value: text, timestamp: z.unknown().optio
 // Compiled, zod checks an entry ten times faster on an engine without a JIT.
 const entrySchema = z.compile(details.extend({ title: text, string_list_data: z.array(details).nullish() }));
 
+const isEntry = z.validate.bind(null, entrySchema) as (
+  entry: unknown,
+) => entry is z.infer<typeof entrySchema>;
+
 const LONGEST_NAME = 200;
 /** Control characters and half surrogates would not come back from the database as they went in. */
 const UNSTORABLE = /[\0-\x1f\ud800-\udfff]/u;
@@ -45,7 +49,7 @@ export async function addEntries(list: FollowList, entries: unknown[], pace: Pac
   await inBatches(entries.length, pace, (from, to) => {
     for (let i = from; i < to; i++) {
       const entry = entries[i];
-      if (!z.validate(entrySchema, entry)) {
+      if (!isEntry(entry)) {
         skipped++;
         continue;
       }

@@ -13,9 +13,11 @@ export async function describeList({ seconds }: Pairs, now: number, pace: Pace):
   let oldest = latest;
   let newest = UNDATED;
   const widen = (from: number, to: number): void => {
-    const dated = seconds.slice(from, to).filter((since) => since !== UNDATED && since <= latest);
-    oldest = Math.min(oldest, ...dated);
-    newest = Math.max(newest, ...dated);
+    for (let i = from; i < to; i++) {
+      const since = seconds[i];
+      if (since > newest && since <= latest) newest = since;
+      if (since < oldest && since > 0) oldest = since;
+    }
   };
   await inBatches(seconds.length, pace, widen);
   return newest === UNDATED

@@ -8,6 +8,8 @@ import localizedFormat from 'dayjs/plugin/localizedFormat';
 
 dayjs.extend(localizedFormat);
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export type Formats = {
   number(value: number): string;
 } & Record<'date' | 'day' | 'month' | 'shortMonth' | 'year' | 'clock', (time: number) => string>;
@@ -15,7 +17,7 @@ export type Formats = {
 export function formatsFor(language: string): Formats {
   const numbers = new Intl.NumberFormat(language);
   const as = (pattern: string) => (time: number) =>
-    dayjs.unix(time).locale(language.toLowerCase()).format(pattern);
+    dayjs.unix(time).locale(language.toLowerCase()).format(pattern).replace(/ /g, NO_BREAK_SPACE);
   return {
     number: (value) => numbers.format(value),
     date: as('ll'),

@@ -44,7 +44,7 @@ async function advance(sql: Sql, ledger: Ledger, deltas: Delta[], pace: Pace): P
   await saveLedger(sql, ledger, pace.share(0.35, 0.98));
   await reattachMarks(sql, pace.share(0.98, 1));
   // The last chance to cancel before the commit.
-  await pace.rest(1);
+  await pace.pause();
 }
 
 /** Rebuilds all that is derived from the runs. */

@@ -3,7 +3,7 @@ import { LISTS } from '../exports/types';
 import { isDeleted } from '../history/account';
 import { Ledger } from '../history/ledger';
 import { Arrival, type Account, type ArrivalKind, type Delta } from '../history/types';
-import type { Pace } from '../utils/pace';
+import { inBatches, type Pace } from '../utils/pace';
 import { inCalls, inOrder, insertRows, LIST_ID, selectColumns, selectRows } from './bulk';
 import type { Sql, SqlValue } from './database';
 
@@ -36,6 +36,9 @@ type FollowRow = [
   Nullable,
   number,
 ];
+
+/** Rewriting stored accounts touches scattered pages, and takes far longer than adding to empty tables. */
+const REWRITES_PER_CALL = 500;
 
 const GIVEN = 'IN (SELECT value FROM json_each(?))';
 
@@ -175,22 +178,22 @@ async function writeAccounts(sql: Sql, accounts: Account[]): Promise<void> {
 /** Writes the accounts that changed. */
 export async function saveLedger(sql: Sql, { changed }: Ledger, pace: Pace): Promise<void> {
   const lastStoredId = await lastAccountId(sql);
-  await inCalls(changed.length, pace, async (from, to) => {
+  async function write(from: number, to: number): Promise<void> {
     const accounts = changed.slice(from, to);
-    const stored = lastStoredId === 0 ? [] : accounts.map(({ id }) => id).filter((id) => id <= lastStoredId);
-    if (stored.length > 0) {
-      const given = [JSON.stringify(stored)];
+    if (lastStoredId > 0) {
+      const given = [JSON.stringify(accounts.map(({ id }) => id))];
       await sql.run(`DELETE FROM follows WHERE account_id ${GIVEN}`, given);
       await sql.run(`DELETE FROM aliases WHERE account_id ${GIVEN}`, given);
       await sql.run(`DELETE FROM accounts WHERE id ${GIVEN}`, given);
     }
     await writeAccounts(sql, accounts);
-  });
+  }
+  await inBatches(changed.length, pace, write, lastStoredId > 0 ? REWRITES_PER_CALL : undefined);
 }
 
 export async function clearAccounts(sql: Sql, pace: Pace): Promise<void> {
   for (const table of ['follows', 'aliases', 'accounts']) {
+    await pace.pause();
     await sql.exec(`DELETE FROM ${table}`);
-    await pace.rest();
   }
 }

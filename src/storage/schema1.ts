@@ -55,7 +55,7 @@ CREATE TABLE follows (
   unclear INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (account_id, seq)
 ) WITHOUT ROWID;
-CREATE INDEX follows_by_start ON follows (list, begins_at, arrival);
+CREATE INDEX follows_by_start ON follows (list, begins_at, arrival, ended_by);
 CREATE INDEX follows_by_arrival ON follows (list, first_seen) WHERE arrival IN (1, 2);
 CREATE INDEX follows_by_end ON follows (list, ended_by, unclear, last_seen) WHERE last_seen IS NOT NULL;
 CREATE INDEX follows_absent ON follows (since) WHERE last_seen IS NOT NULL;

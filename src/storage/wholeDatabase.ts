@@ -36,8 +36,8 @@ export async function dumpAll(sql: Sql, pace: Pace): Promise<Omit<BackupContents
 async function clearAll(sql: Sql, settings: Settings, pace: Pace): Promise<void> {
   await clearAccounts(sql, pace);
   for (const table of ['cleanup_actions', 'anchors', 'marks', 'runs', 'snapshots']) {
+    await pace.pause();
     await sql.exec(`DELETE FROM ${table}`);
-    await pace.rest();
   }
   await writeSettings(sql, settings);
 }

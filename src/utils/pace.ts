@@ -2,6 +2,8 @@
 export type Pace = {
   /** Reports progress from 0 to 1, yields if a frame is due, and throws `Cancelled` once cancelled. */
   rest(done?: number): Promise<void>;
+  /** Like `rest`, but always yields. For use before a call that may itself take long. */
+  pause(): Promise<void>;
   /** The pace of a sub-task that fills this share of the progress. */
   share(from: number, to: number): Pace;
 };
@@ -17,16 +19,21 @@ export function createPace({ signal, onProgress }: PaceOptions = {}): Pace {
   let yieldedAtMs = Date.now();
   let progress = 0;
 
+  async function rest(longestStretchMs: number): Promise<void> {
+    if (Math.abs(Date.now() - yieldedAtMs) >= longestStretchMs) {
+      onProgress?.(progress);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      yieldedAtMs = Date.now();
+    }
+    if (signal?.aborted) throw new Cancelled();
+  }
+
   const within = (start: number, width: number): Pace => ({
-    async rest(done = 0) {
+    rest(done = 0) {
       progress = Math.max(progress, start + width * done);
-      if (Math.abs(Date.now() - yieldedAtMs) >= LONGEST_STRETCH_MS) {
-        onProgress?.(progress);
-        await new Promise((resolve) => setTimeout(resolve, 0));
-        yieldedAtMs = Date.now();
-      }
-      if (signal?.aborted) throw new Cancelled();
+      return rest(LONGEST_STRETCH_MS);
     },
+    pause: () => rest(0),
     share: (from, to) => within(start + width * from, width * (to - from)),
   });
 

@@ -20,12 +20,7 @@ export function Figures({ figures }: FiguresProps): ReactNode {
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, above, color, onPress }) => (
-        <Tappable
-          key={label}
-          aria-label={`${label}: ${above ? `${above} ` : ''}${value}`}
-          onPress={onPress}
-          style={styles.figure}
-        >
+        <Tappable key={label} onPress={onPress} style={styles.figure}>
           {above ? <AppText kind="note">{above}</AppText> : null}
           <AppText kind="figure" color={color}>
             {value}

@@ -64,7 +64,7 @@ export function HistoryChart({ points, complete }: HistoryChartProps): ReactNode
         style={styles.plot}
       >
         {width > 0 && (
-          <Svg width={width} height={HEIGHT} style={styles.drawing}>
+          <Svg aria-hidden width={width} height={HEIGHT} style={styles.drawing}>
             <Path d={`${trace(known)}V${BOTTOM}H${x(known[0].at)}Z`} fill={palette.hairline} />
             {ticks.map((tick) => (
               <G key={tick}>

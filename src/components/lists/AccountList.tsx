@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../hooks/useQuery';
 import { useTexts } from '../../hooks/useTexts';
 import type { Sql } from '../../storage/database';
-import { countAccounts, listAccounts, type ListedAccount } from '../../storage/queries/accounts';
+import { readListPage, type ListedAccount } from '../../storage/queries/accounts';
 import type { Selection } from '../../storage/queries/selections';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
@@ -30,14 +30,7 @@ export function AccountList({ selection, above, hint, empty, swipeable }: Accoun
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(FIRST_PAGE);
   const page = useQuery(
-    useCallback(
-      async (sql: Sql) => ({
-        selection,
-        accounts: await listAccounts(sql, selection, { search, limit }),
-        total: await countAccounts(sql, selection),
-      }),
-      [selection, search, limit],
-    ),
+    useCallback((sql: Sql) => readListPage(sql, selection, { search, limit }), [selection, search, limit]),
   );
   const { accounts = [], total } = page?.selection === selection ? page : {};
 

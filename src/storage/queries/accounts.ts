@@ -21,10 +21,13 @@ export function listAccounts(
   selection: Selection,
   { search = '', limit = -1 }: ListOptions = {},
 ): Promise<ListedAccount[]> {
-  const { rows, order } = selectionSql(selection);
   const text = search.trim().replace(/^@/, '').toLowerCase();
-  const found = `WHERE instr((SELECT name FROM accounts WHERE id = e.id), ?)
-    OR e.id IN (SELECT account_id FROM aliases WHERE instr(name, ?))`;
+  const { rows, order, large } = selectionSql(selection, text !== '');
+  // For a large list, one pass over all names is quicker than looking up each row's.
+  const formerNameFits = 'SELECT account_id FROM aliases WHERE instr(name, ?)';
+  const found = large
+    ? `WHERE e.id IN (SELECT id FROM accounts NOT INDEXED WHERE instr(name, ?) UNION ALL ${formerNameFits})`
+    : `WHERE instr((SELECT name FROM accounts WHERE id = e.id), ?) OR e.id IN (${formerNameFits})`;
   return sql.all<ListedAccount>(
     `SELECT id, a.name, a.deleted, reason, at, after,
        (SELECT name FROM aliases WHERE account_id = id AND name <> a.name
@@ -42,4 +45,15 @@ export async function countAccounts(sql: Sql, selection: Selection): Promise<num
     `SELECT count(*) AS count FROM (${selectionSql(selection).rows})`,
   );
   return count;
+}
+
+/** `total` counts the whole list, whatever the search. */
+type ListPage = { selection: Selection; accounts: ListedAccount[]; total: number };
+
+export async function readListPage(sql: Sql, selection: Selection, options: ListOptions): Promise<ListPage> {
+  return {
+    selection,
+    accounts: await listAccounts(sql, selection, options),
+    total: await countAccounts(sql, selection),
+  };
 }

@@ -21,7 +21,8 @@ export type Reason =
   | 'newOrRenamed'
   | 'ignored';
 
-type SelectionSql = { rows: string; order: string };
+/** A `large` list can hold every follower. */
+type SelectionSql = { rows: string; order: string; large: boolean };
 
 export const dateOf = (position: string): string =>
   `(SELECT exported_at FROM snapshots WHERE position = ${position})`;
@@ -80,7 +81,8 @@ export function followUnfollowRows(windowDays: number, condition: string): strin
     SELECT *, row_number() OVER (PARTITION BY id ORDER BY reason, at DESC) AS place FROM (${stints})) WHERE place = 1`;
 }
 
-function rowsOf(selection: Selection): string {
+function rowsOf(selection: Selection, byAccount: boolean): string {
+  const followers = `${BEGAN_IN_ORDER} FROM follows f WHERE ${byAccount ? '+' : ''}f.list = 0`;
   const left = ended(quoted('left'));
   const at = 'position' in selection ? Math.trunc(selection.position) : 0;
   const during =
@@ -88,7 +90,7 @@ function rowsOf(selection: Selection): string {
 
   switch (selection.kind) {
     case 'followers':
-      return `${BEGAN_IN_ORDER} FROM follows f WHERE f.list = 0 AND f.ended_by IS NULL`;
+      return `${followers} AND f.ended_by IS NULL`;
     case 'following':
       return `${began('youFollow')} FROM ${I_FOLLOW}`;
     case 'mutual':
@@ -118,13 +120,14 @@ function rowsOf(selection: Selection): string {
     case 'lostIn':
       return `${left} FROM ${ENDED} AND f.unclear = 0 AND f.ended_by IN (SELECT position FROM snapshots WHERE exported_at ${during})`;
     case 'gainedIn':
-      return `${BEGAN_IN_ORDER} FROM follows f WHERE f.list = 0 AND f.begins_at ${during} AND ${HAS_OWN_START}`;
+      return `${followers} AND f.begins_at ${during} AND ${HAS_OWN_START}`;
   }
 }
 
-export function selectionSql(selection: Selection): SelectionSql {
-  const rows = rowsOf(selection);
-  if (selection.kind === 'cleanup') return { rows, order: 'rank, id' };
-  if (selection.kind === 'followers' || selection.kind === 'gainedIn') return { rows, order: 'rank DESC' };
-  return { rows, order: 'reason, rank DESC, id' };
+/** `byAccount` keeps SQLite from walking a large list's index, for a caller that names the accounts. */
+export function selectionSql(selection: Selection, byAccount: boolean = false): SelectionSql {
+  const rows = rowsOf(selection, byAccount);
+  const large = selection.kind === 'followers' || selection.kind === 'gainedIn';
+  if (selection.kind === 'cleanup') return { rows, large, order: 'rank, id' };
+  return { rows, large, order: large ? 'rank DESC' : 'reason, rank DESC, id' };
 }
