@@ -69,9 +69,9 @@ test('acceptance 5: a lost follower is in You still follow and in Trend', async 
 
 test('acceptance 6: a rename is no unfollow', async ({ app }) => {
   await app.import(on(ONE, { a: T }), on(TWO, { b: T }));
-  await expect(app.button('Left: 0')).toBeVisible();
-  await expect(app.button('New: 0')).toBeVisible();
-  await app.tap('Renamed: 1');
+  await expect(app.button('0 Left')).toBeVisible();
+  await expect(app.button('0 New')).toBeVisible();
+  await app.tap('1 Renamed');
   await expect(app.row('b')).toContainText('formerly a');
   await app.row('b').click();
   await expect(app.text('Former name').last().locator('../..')).toHaveText(/^Former name.*2026a$/);
@@ -163,7 +163,7 @@ test('acceptance 10: a backup returns everything, with the right password only',
   await app.control('heading', 'Home').waitFor({ timeout: 90_000 });
   await page.reload();
   await app.expectNumbers(30, 32, 30, 1);
-  await expect(app.button('Left: −1')).toBeVisible();
+  await expect(app.button('−1 Left')).toBeVisible();
   await app.list('Ignored');
   await app.expectNames(['star']);
   await app.more('Settings');

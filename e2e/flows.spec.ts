@@ -38,7 +38,7 @@ test('an export cut short shows no names, until the user says All time', async (
   await app.control('switch', 'I chose All time').click();
   await app.tap('Save');
   await app.answer('Save');
-  await app.control('heading', 'Import history').waitFor();
+  await app.at('Import history');
   await app.back();
   await app.tab('Home');
   await app.expectNumbers(30, 30, 0, 30);
@@ -51,7 +51,7 @@ test('Save waits for a doubtful date, and uses the corrected one', async ({ app,
   await page.getByLabel("Export's date").fill(TWO);
   await app.save();
   await expect(app.text('Export of Mar 11, 2026')).toBeVisible();
-  await expect(app.button('Left: −1')).toBeVisible();
+  await expect(app.button('−1 Left')).toBeVisible();
 });
 
 test("another account's export needs a confirmation", async ({ app }) => {
@@ -68,7 +68,7 @@ test('deleting exports rebuilds the history, down to the welcome', async ({ app 
   await app.import(on(ONE, { x: T }));
   await app.pick(on(TWO));
   await app.button('Save').dblclick();
-  await expect(app.button('Left: −1')).toBeVisible();
+  await expect(app.button('−1 Left')).toBeVisible();
   await app.more('Import history');
   for (const day of ['Mar 11, 2026', 'Mar 4, 2026']) {
     await app.menu(day);
@@ -103,7 +103,7 @@ test('cancelling, leaving or closing in mid-import stores nothing', async ({ app
     await expect(app.control('progressbar', stage)).not.toHaveAttribute('aria-valuenow', '0');
     await interrupt();
     await expect(app.text('Never signs in', { exact: true })).toBeVisible();
-    await page.reload();
+    await page.goto('/');
     await expect(app.text('Never signs in', { exact: true })).toBeVisible();
   }
 });
@@ -171,11 +171,11 @@ test("links open Instagram's pages in another tab", async ({ app, page }) => {
 
 test("sample data never mixes with the user's own", async ({ app, page }) => {
   await app.tap('Try sample data');
-  await expect(app.button(/^Left: −/)).toBeVisible();
+  await expect(app.button(/^−\d+ Left/)).toBeVisible();
   await page.reload();
   await app.tap('Leave sample');
   await app.tap('Try sample data');
-  await app.control('heading', 'Home').waitFor();
+  await app.at('Home');
   await app.import(zipped(ONE, SMALL_FILES));
   await app.expectNumbers(3, 5, 2, 3);
   await page.reload();

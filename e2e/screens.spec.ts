@@ -63,6 +63,7 @@ for (const [locale, t, scale] of [
       await check('account', t.timeline.title);
       await app.back();
       await app.tab(t.tabs.trend);
+      await app.at(t.tabs.trend);
       await check('trend', app.button(/20\d\d/));
       await app
         .button(/20\d\d/)
@@ -71,6 +72,7 @@ for (const [locale, t, scale] of [
       await check('period', app.rows());
       await app.back();
       await app.more(t.history.title);
+      await app.at(t.history.title);
       await check('history', app.button(/20\d\d/));
     });
 
@@ -97,7 +99,7 @@ for (const [locale, t, scale] of [
         on(TWO, { [LONG]: theirs, a: T, c: T }, { [LONG]: mine }),
         on(THREE, { d: T, n: V }, { [LONG]: mine, z: at(TWO) }),
       );
-      await app.tap(`${t.home.unclear}: 3`);
+      await app.tap(`3 ${t.home.unclear}`);
       await check('unclear', app.rows());
       await app.back();
       await app.list(t.titles.followUnfollow);
@@ -126,6 +128,7 @@ for (const [locale, t, scale] of [
       await check('settings', t.reminder.denied);
       await app.back();
       await app.menu(t.history.title);
+      await app.at(t.history.title);
       await app.button(/2026/).first().click();
       await check('snapshot', t.history.imported);
       await app.back();

@@ -14,15 +14,17 @@ export class App {
   }
 
   text = (text, options = {}) => this.page.getByText(text, options).filter({ visible: true });
-  control = (role, name) => this.page.getByRole(role, { name, exact: typeof name === 'string' });
+  control = (role, name) =>
+    this.page.getByRole(role, { name, exact: typeof name === 'string' }).filter({ visible: true });
   button = (name) => this.control('button', name);
   tap = (name) => this.button(name).click();
   tab = (name) => this.control('tab', name).click();
+  at = (title) => this.control('heading', title).waitFor();
   back = () => this.tap(this.texts.common.back);
   answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   rows = () => this.page.getByTestId('account-row').filter({ visible: true });
   row = (name) => this.rows().filter({ has: this.page.getByText(name, { exact: true }) });
-  menu = (label) => this.page.getByRole('button', { name: label }).click();
+  menu = (label) => this.page.getByRole('button', { name: label }).filter({ visible: true }).click();
 
   /** `pick` is a path, or files as `{ name, bytes }`. */
   async pick(pick, button = this.texts.common.openExport) {
@@ -38,7 +40,7 @@ export class App {
 
   async save() {
     await this.tap(this.texts.common.save);
-    await this.control('heading', this.texts.tabs.home).waitFor();
+    await this.at(this.texts.tabs.home);
   }
 
   async import(...picks) {
@@ -69,9 +71,9 @@ export class App {
   }
 
   async expectNumbers(followers, following, mutual, notFollowingBack) {
-    await expect(this.button(`Followers: ${followers}`)).toBeVisible();
-    await expect(this.button(`Following: ${following}`)).toBeVisible();
-    await expect(this.button(`Mutual: ${mutual}`)).toBeVisible();
+    await expect(this.button(`${followers} Followers`)).toBeVisible();
+    await expect(this.button(`${following} Following`)).toBeVisible();
+    await expect(this.button(`${mutual} Mutual`)).toBeVisible();
     if (notFollowingBack !== undefined) {
       await expect(this.button(new RegExp(`^Not following back.* ${notFollowingBack}$`))).toBeVisible();
     }
