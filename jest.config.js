@@ -23,12 +23,14 @@ module.exports = {
       },
       transformIgnorePatterns,
     },
-    {
-      displayName: 'native',
-      preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/tests/native/*.test.{ts,tsx}'],
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/tests/native/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/phone.ts'],
       resolver: 'react-native-reanimated/jest/resolver',
       transformIgnorePatterns,
-    },
+    })),
   ],
 };

@@ -13,18 +13,20 @@ export class App {
     this.texts = texts;
   }
 
-  text = (text, options = {}) => this.page.getByText(text, options).filter({ visible: true });
+  /** Tabs that are not in front stay in the page, inert. */
+  inFront = () => this.page.locator(':visible:not([inert] *)');
+  text = (text, options = {}) => this.page.getByText(text, options).and(this.inFront());
   control = (role, name) =>
-    this.page.getByRole(role, { name, exact: typeof name === 'string' }).filter({ visible: true });
+    this.page.getByRole(role, { name, exact: typeof name === 'string' }).and(this.inFront());
   button = (name) => this.control('button', name);
   tap = (name) => this.button(name).click();
   tab = (name) => this.control('tab', name).click();
   at = (title) => this.control('heading', title).waitFor();
   back = () => this.tap(this.texts.common.back);
   answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-  rows = () => this.page.getByTestId('account-row').filter({ visible: true });
+  rows = () => this.page.getByTestId('account-row').and(this.inFront());
   row = (name) => this.rows().filter({ has: this.page.getByText(name, { exact: true }) });
-  menu = (label) => this.page.getByRole('button', { name: label }).filter({ visible: true }).click();
+  menu = (label) => this.page.getByRole('button', { name: label }).and(this.inFront()).click();
 
   /** `pick` is a path, or files as `{ name, bytes }`. */
   async pick(pick, button = this.texts.common.openExport) {

@@ -23,7 +23,7 @@ function layoutFaults() {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
       (element) =>
-        element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true]'),
+        element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true], [inert]'),
     );
   const small = shown('[role=button], [role=tab], [role=switch], input').filter((control) => {
     const { offsetWidth, offsetHeight } = control;
