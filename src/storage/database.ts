@@ -35,7 +35,10 @@ async function inTransaction<T>(sql: Sql, work: Work<T>): Promise<T> {
 
 export async function openDatabase(sql: Sql): Promise<Database> {
   // Deleted rows are overwritten, and the rollback journal, unlike a WAL, keeps no copy after a commit.
-  await sql.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -16000');
+  // Scratch data stays in memory, since Android gives SQLite no folder for it.
+  await sql.exec(`
+    PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;
+    PRAGMA page_size = 16384; PRAGMA cache_size = -16000`);
   await migrate(sql, (work) => inTransaction(sql, work));
 
   const inTurn = createQueue();

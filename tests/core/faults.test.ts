@@ -91,7 +91,7 @@ test.each(['save', 'save of an older export', 'restore'])(
     const db = await fill(await openDatabase(sql));
     const before = await everything(db);
     const [{ page_count: pages }] = await sql.all('PRAGMA page_count');
-    await sql.exec(`PRAGMA max_page_count = ${pages + 12}`);
+    await sql.exec(`PRAGMA max_page_count = ${pages + 1}`);
     await expect(JOBS[name](db)).rejects.toMatchObject({ message: 'database or disk is full' });
     expect(await everything(db)).toEqual(before);
 
