@@ -19,7 +19,10 @@ module.exports = {
       displayName: 'core',
       testMatch: ['<rootDir>/tests/core/*.test.ts'],
       transform: {
-        '\\.[jt]s$': ['babel-jest', { presets: [require.resolve('expo/internal/babel-preset')] }],
+        '\\.[jt]s$': [
+          require.resolve('babel-jest'),
+          { presets: [require.resolve('expo/internal/babel-preset')] },
+        ],
       },
       transformIgnorePatterns,
     },

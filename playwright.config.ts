@@ -32,7 +32,7 @@ export default defineConfig({
     launchOptions: { executablePath: chromium, args: ['--disable-background-networking', '--disable-quic'] },
   },
   webServer: {
-    command: `npx sirv dist/web --single --quiet --host 127.0.0.1 --port ${PORT}`,
+    command: `npm run -s serve -- --quiet --port ${PORT}`,
     port: Number(PORT),
   },
 });

@@ -65,7 +65,11 @@ test("another account's export needs a confirmation", async ({ app }) => {
 });
 
 test('deleting exports rebuilds the history, down to the welcome', async ({ app }) => {
-  await app.import(on(ONE, { x: T }));
+  await app.import(on(ONE, { x: T }, { star: U }));
+  await app.tab('Lists');
+  await app.swipe('star');
+  await app.expectNames([]);
+  await app.tab('Home');
   await app.pick(on(TWO));
   await app.button('Save').dblclick();
   await expect(app.button('−1 Left')).toBeVisible();
@@ -76,6 +80,9 @@ test('deleting exports rebuilds the history, down to the welcome', async ({ app 
     await app.answer('Delete');
   }
   await expect(app.text('Never signs in', { exact: true })).toBeVisible();
+  await app.menu('Delete all data');
+  await app.answer('Delete');
+  await expect(app.button('Delete all data')).toHaveCount(0);
 });
 
 test('cancelling, leaving or closing in mid-import stores nothing', async ({ app, page }, testInfo) => {

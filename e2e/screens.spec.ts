@@ -1,6 +1,7 @@
 // Visits every screen. With SCREENSHOTS set to a folder, it also saves a picture of each there.
 import de from '../src/i18n/locales/de.json';
 import en from '../src/i18n/locales/en.json';
+import es from '../src/i18n/locales/es.json';
 import pl from '../src/i18n/locales/pl.json';
 import {
   at,
@@ -29,6 +30,7 @@ const LONGER_AGO = 'mmmwww.its_former_long_name_01';
 for (const [locale, t, scale] of [
   ['en', en, 1],
   ['de', de, 1.3],
+  ['es', es, 1.3],
   ['pl', pl, 1.3],
 ]) {
   test.describe(`in ${locale}, text at ${scale}`, () => {
@@ -87,7 +89,7 @@ for (const [locale, t, scale] of [
       await check('empty', t.secondExport.title);
       await app.tab(t.tabs.home);
       await app.pick(loose(files({ ...crowd('recent', 30, '2025-04-01'), ...STEADY }, STEADY)));
-      await check('confirm-date', t.import.dateIsRight);
+      await check('confirm-date', t.import.dateIsRightNote);
     });
 
     test('the other screens are accessible, with the longest names', async ({ app, page, context }) => {

@@ -15,7 +15,7 @@ type Change = { lost: string[]; gained: string[]; renamed: string[][]; unclear: 
 type Weeks = Record<string, { lost: number | null; gained: number }>;
 type AccountReport = { name: string; formerNames: string[]; leftAfter: string | null; leftBy: string | null };
 
-export type Report = {
+type Report = {
   numbers: Record<'followers' | 'following' | 'mutual' | 'notFollowingBack', number | null> | null;
   lists: Record<string, string[]>;
   changes: Change[];

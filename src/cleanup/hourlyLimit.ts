@@ -2,7 +2,7 @@ export const HOURLY_LIMIT = 50;
 const HOUR_MS = 3_600_000;
 
 /** `unlocksAtMs` is null while another unfollow is allowed. */
-export type HourlyCount = { count: number; unlocksAtMs: number | null };
+type HourlyCount = { count: number; unlocksAtMs: number | null };
 
 /** An action counts until it is more than an hour old. */
 export function countHour(actionsMs: number[], nowMs: number): HourlyCount {

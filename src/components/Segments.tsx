@@ -49,6 +49,6 @@ export function Segments<T extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 12, backgroundColor: palette.field },
   segment: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 4, borderRadius: 12 },
-  half: { minWidth: '50%' },
+  half: { width: '50%' },
   current: { backgroundColor: palette.accent },
 });

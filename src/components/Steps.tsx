@@ -5,7 +5,7 @@ import { palette } from '../theme/palette';
 import { shared } from '../theme/shared';
 import { AppText } from './AppText';
 
-export type Step = { mark: ReactNode; title: string; note?: string; stressed?: boolean };
+type Step = { mark: ReactNode; title: string; note?: string; stressed?: boolean };
 
 type StepsProps = { steps: Step[] };
 

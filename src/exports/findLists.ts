@@ -11,7 +11,7 @@ import { checkHeader } from './zipEntry';
 export type ListFile = ListPath & { picked: PickedFile; entry: ZipEntry | null; size: number };
 
 /** `somePaths` are the first paths in the ZIPs, from which a pick without lists can be explained. */
-export type Found = { files: ListFile[]; somePaths: string[] };
+type Found = { files: ListFile[]; somePaths: string[] };
 
 const PATHS_KEPT = 200;
 

@@ -31,7 +31,7 @@ export function listedIn(account: Account, list: ListName): Follow | undefined {
 }
 
 /** Breaks ties, so that the order of an export's entries never decides anything. */
-export function byListAndName(a: Follow, b: Follow): number {
+function byListAndName(a: Follow, b: Follow): number {
   const [first, second] = a.list === b.list ? [a.name, b.name] : [a.list, b.list];
   return Number(first > second) - Number(first < second);
 }

@@ -1,7 +1,7 @@
 import type { ExportFacts } from '../exports/types';
 import type { Coverage } from './types';
 
-export type Warning = 'partial' | 'starts-later' | 'empty-list' | 'skipped-entries' | 'date-estimated';
+type Warning = 'partial' | 'starts-later' | 'empty-list' | 'skipped-entries' | 'date-estimated';
 
 export function warningsOf(snapshot: ExportFacts & Coverage): Warning[] {
   const applies: [Warning, boolean][] = [

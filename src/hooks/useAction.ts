@@ -4,7 +4,7 @@ import { Cancelled } from '../utils/pace';
 import { usePrompts } from './usePrompts';
 import { useTexts } from './useTexts';
 
-export type RunAction = (action: () => Promise<unknown>) => Promise<void>;
+type RunAction = (action: () => Promise<unknown>) => Promise<void>;
 
 /** Runs what a tap asks for. A second tap meanwhile is dropped, and a failure is shown. */
 export function useAction(): RunAction {

@@ -35,6 +35,10 @@ export function phoneLanguage(): Language {
 const texts: Record<Language, typeof en> = { en, de, es, it, pl, 'pt-BR': ptBR };
 
 export const i18n = createInstance();
+// Screen readers in a browser take their pronunciation from the page's language.
+i18n.on('languageChanged', (language) =>
+  globalThis.document?.documentElement?.setAttribute('lang', language),
+);
 void i18n.use(initReactI18next).init({
   resources: Object.fromEntries(
     Object.entries(texts).map(([language, translation]) => [language, { translation }]),

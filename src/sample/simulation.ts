@@ -14,7 +14,7 @@ export type Person = {
 /** Chances are in thousandths, for each person and week, but `sharedSecond` for each follow. */
 type Chances = Record<'leave' | 'join' | 'rename' | 'deactivate' | 'followAgain' | 'sharedSecond', number>;
 
-export type SimulationOptions = {
+type SimulationOptions = {
   seed: number;
   people: number;
   start: number;

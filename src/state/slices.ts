@@ -5,7 +5,7 @@ import { phoneLanguage } from '../i18n';
 import { defaultSettings, type Settings } from '../settings/settings';
 
 export const LIST_TABS = ['notFollowingBack', 'youStillFollow', 'followUnfollow', 'ignored'] as const;
-export type ListTab = (typeof LIST_TABS)[number];
+type ListTab = (typeof LIST_TABS)[number];
 
 export const CHART_RANGES = { month: 30, quarter: 91, year: 365, all: Infinity } as const;
 export type ChartRange = keyof typeof CHART_RANGES;

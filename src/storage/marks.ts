@@ -53,3 +53,7 @@ export function setIgnored(db: Database, accountId: number, ignored: boolean): P
     await sql.run('UPDATE marks SET ignored = ? WHERE account_id = ?', [Number(ignored), accountId]);
   });
 }
+
+export async function hasMarks(sql: Sql): Promise<boolean> {
+  return (await sql.all('SELECT 1 FROM marks LIMIT 1')).length > 0;
+}

@@ -2,7 +2,7 @@ import type { ExportFacts } from '../exports/types';
 import type { JudgedSnapshot, Snapshot, Verdict } from '../history/types';
 import type { Sql } from './database';
 
-export type SnapshotRecord = Pick<Snapshot, 'id' | 'exportedAt' | 'importedAt' | 'allTime'> & {
+type SnapshotRecord = Pick<Snapshot, 'id' | 'exportedAt' | 'importedAt' | 'allTime'> & {
   facts: ExportFacts;
 };
 

@@ -1,4 +1,4 @@
-export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+type Queue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one after another. A failed job rejects for its own caller and does not stop the next. */
 export function createQueue(): Queue {

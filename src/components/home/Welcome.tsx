@@ -4,14 +4,18 @@ import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useData } from '../../hooks/useData';
+import { useEraseAll } from '../../hooks/useEraseAll';
 import { useJob } from '../../hooks/useJob';
 import { useOpenExport } from '../../hooks/useOpenExport';
+import { useQuery } from '../../hooks/useQuery';
 import { useTexts } from '../../hooks/useTexts';
+import { hasMarks } from '../../storage/marks';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ExportSteps } from '../ExportSteps';
 import { Icon } from '../Icon';
+import { MenuRow } from '../MenuRow';
 import { RequestExportButton } from '../RequestExportButton';
 import { ScrollBody } from '../ScrollBody';
 
@@ -23,9 +27,12 @@ const PROMISES = [
 
 export function Welcome(): ReactNode {
   const { t } = useTexts();
-  const { showSample } = useData();
+  const { showSample, isSample } = useData();
   const openExport = useOpenExport();
   const sampling = useJob();
+  const eraseAll = useEraseAll();
+  // Marks outlive the last export, so that they are there again after the next import.
+  const marksRemain = useQuery(hasMarks) && !isSample;
 
   return (
     <SafeAreaView edges={['bottom']} style={shared.page}>
@@ -59,6 +66,14 @@ export function Welcome(): ReactNode {
           </View>
         </View>
         <ExportSteps />
+        <View>
+          <MenuRow
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={() => router.navigate('/settings')}
+          />
+          {marksRemain && <MenuRow danger icon="trash-outline" label={t('erase.title')} onPress={eraseAll} />}
+        </View>
       </ScrollBody>
     </SafeAreaView>
   );

@@ -18,7 +18,7 @@ import { ExportWarnings } from './ExportWarnings';
 type CheckReportProps = { checked: CheckedExport; contents: Contents; onPickAnother: () => void };
 
 export function CheckReport({ checked, contents, onPickAnother }: CheckReportProps): ReactNode {
-  const { t } = useTexts();
+  const { t, format } = useTexts();
   const { review, choices, dateConfirmed, canSave, job, choose, confirmDate, save } =
     useExportReview(checked);
   const { facts } = checked;
@@ -38,10 +38,22 @@ export function CheckReport({ checked, contents, onPickAnother }: CheckReportPro
 
   const judged = { ...facts, ...review };
   const blocker = review.duplicate ? 'duplicate' : review.otherAccount ? 'other-account' : null;
-  const footer = blocker ? (
-    <Button label={t('import.another')} onPress={onPickAnother} />
-  ) : (
-    <Button label={t('common.save')} disabled={!canSave} onPress={save} />
+  const footer = (
+    <>
+      {!review.duplicate && review.dateNeedsConfirming && (
+        <SwitchRow
+          label={t('import.dateIsRight', { date: format.date(choices.exportedAt) })}
+          note={t('import.dateIsRightNote')}
+          value={dateConfirmed}
+          onChange={confirmDate}
+        />
+      )}
+      {blocker ? (
+        <Button label={t('import.another')} onPress={onPickAnother} />
+      ) : (
+        <Button label={t('common.save')} disabled={!canSave} onPress={save} />
+      )}
+    </>
   );
 
   return (
@@ -72,14 +84,6 @@ export function CheckReport({ checked, contents, onPickAnother }: CheckReportPro
           />
         )}
       </View>
-      {!review.duplicate && review.dateNeedsConfirming && (
-        <SwitchRow
-          label={t('import.dateIsRight')}
-          note={t('import.dateIsRightNote')}
-          value={dateConfirmed}
-          onChange={confirmDate}
-        />
-      )}
       {blocker === 'other-account' && (
         <Button label={t('import.anyway')} look="secondary" disabled={!canSave} onPress={save} />
       )}

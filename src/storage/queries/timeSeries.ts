@@ -9,7 +9,7 @@ export type TrendRow = Period & { lost: number | null; gained: number };
 /** An export, with the follows that it shows ended, and those of them that are certain losses. */
 type ExportEnds = { at: number; ended: number; lost: number };
 
-export type Timeline = { firstFollowerAt: number; exports: ExportEnds[] };
+type Timeline = { firstFollowerAt: number; exports: ExportEnds[] };
 
 /** Null with nothing stored. */
 export async function readTimeline(sql: Sql): Promise<Timeline | null> {
