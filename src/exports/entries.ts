@@ -18,6 +18,13 @@ const LONGEST_NAME = 200;
 const UNSTORABLE = /[\0-\x1f\ud800-\udfff]/u;
 const YEAR_2100 = 4_102_444_800;
 
+/** Tools that rewrite JSON turn times into text or milliseconds. Neither can be mistaken for anything else. */
+function toSecond(timestamp: unknown): number {
+  const time = typeof timestamp === 'number' ? timestamp : typeof timestamp === 'string' ? +timestamp : 0;
+  const second = time < YEAR_2100 ? time : time / 1000;
+  return second >= 1 && second < YEAR_2100 ? Math.floor(second) : UNDATED;
+}
+
 function nameInLink(href: string): string {
   const path = href.split(/[?#]/, 1)[0].replace(/^\w+:\/\/[^/]*/, '');
   const name = path.split('/').filter(Boolean).pop() ?? '';
@@ -59,8 +66,7 @@ export async function addEntries(list: FollowList, entries: unknown[], pace: Pac
         skipped++;
         continue;
       }
-      const time = typeof timestamp === 'number' ? timestamp : typeof timestamp === 'string' ? +timestamp : 0;
-      const since = time >= 1 && time < YEAR_2100 ? Math.floor(time) : UNDATED;
+      const since = toSecond(timestamp);
 
       const known = indexOf.get(name);
       if (known === undefined) {
