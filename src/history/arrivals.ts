@@ -28,10 +28,16 @@ function continuesByName(follow: Follow, since: number, earlier: JudgedSnapshot[
   return follow.endedBy === null || since <= earlier[follow.lastSeen - 1].exportedAt;
 }
 
+/** Where a follow enters the curve and the trend: at its own second, or else at the export that shows it. */
+export function beginningOf({ since, arrival, firstSeen }: Follow, snapshots: Snapshot[]): number {
+  const { exportedAt } = snapshots[firstSeen - 1];
+  return since === UNDATED || since > exportedAt || arrival === Arrival.unclear ? exportedAt : since;
+}
+
 /** Enters the appeared pairs that continue no follow by their second. */
 export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace): Promise<void> {
   const { list, appeared, snapshot, earlier } = arrivals;
-  const { position, exportedAt } = snapshot;
+  const { position } = snapshot;
   const matches = arrivals.matches[list];
   const firstNewSecond = newFrom(earlier, list);
   const previous = earlier.at(-1);
@@ -45,10 +51,7 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
     const holder = ledger.holder(name);
     const last = holder && followsIn(holder, list).at(-1);
     if (last && continuesByName(last, since, earlier)) {
-      if (since !== UNDATED) {
-        last.since = since;
-        last.beginsAt = Math.min(last.beginsAt, since);
-      }
+      if (since !== UNDATED) last.since = since;
       return resume(ledger, last, name);
     }
 
@@ -57,7 +60,6 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
     let arrival: ArrivalKind = since >= firstNewSecond || followedAgain ? Arrival.new : Arrival.earlier;
     if (since === UNDATED) arrival = undatedArrival;
     if (match === 'unclear') arrival = Arrival.unclear;
-    const ownDate = since !== UNDATED && since < exportedAt && match !== 'unclear';
 
     const account = holder ?? ledger.create(name);
     const follow: Follow = {
@@ -65,7 +67,6 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
       list,
       since,
       name,
-      beginsAt: ownDate ? since : exportedAt,
       arrival,
       firstSeen: position,
       lastSeen: null,

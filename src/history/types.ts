@@ -49,8 +49,6 @@ export type Follow = {
   since: number;
   /** The name that its list last showed. One list can lag behind a rename. */
   name: string;
-  /** Where it enters the curve and the trend. */
-  beginsAt: number;
   arrival: ArrivalKind;
   firstSeen: number;
   /** Null while the latest export lists it. */

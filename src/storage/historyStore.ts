@@ -41,7 +41,7 @@ async function advance(sql: Sql, ledger: Ledger, deltas: Delta[], pace: Pace): P
     await writeVerdict(sql, snapshot.id, verdict);
     judged.push({ ...snapshot, ...verdict });
   }
-  await saveLedger(sql, ledger, pace.share(0.35, 0.98));
+  await saveLedger(sql, ledger, snapshots, pace.share(0.35, 0.98));
   await reattachMarks(sql, pace.share(0.98, 1));
   // The last chance to cancel before the commit.
   await pace.pause();

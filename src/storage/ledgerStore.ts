@@ -1,8 +1,9 @@
 // Moves accounts between the derived tables and a ledger.
 import { LISTS } from '../exports/types';
 import { isDeleted } from '../history/account';
+import { beginningOf } from '../history/arrivals';
 import { Ledger } from '../history/ledger';
-import { Arrival, type Account, type ArrivalKind, type Delta } from '../history/types';
+import { Arrival, type Account, type ArrivalKind, type Delta, type Snapshot } from '../history/types';
 import { inBatches, type Pace } from '../utils/pace';
 import { inCalls, inOrder, insertRows, LIST_ID, selectColumns, selectRows } from './bulk';
 import type { Sql, SqlValue } from './database';
@@ -95,7 +96,6 @@ async function readAccounts(sql: Sql, ids: number[]): Promise<Map<number, Accoun
       list: LISTS[row[2]],
       since: row[3],
       name: row[4] ?? account.name,
-      beginsAt: row[5],
       arrival: row[6],
       firstSeen: row[7],
       lastSeen: row[8],
@@ -127,7 +127,7 @@ export async function loadLedger(sql: Sql, delta: Delta, pace: Pace): Promise<Le
   return ledger;
 }
 
-async function writeAccounts(sql: Sql, accounts: Account[]): Promise<void> {
+async function writeAccounts(sql: Sql, accounts: Account[], snapshots: Snapshot[]): Promise<void> {
   const accountRows: SqlValue[][] = [];
   const aliasRows: SqlValue[][] = [];
   const followRows: SqlValue[][] = [];
@@ -145,7 +145,8 @@ async function writeAccounts(sql: Sql, accounts: Account[]): Promise<void> {
     }
     for (let seq = 0; seq < follows.length; seq++) {
       const follow = follows[seq];
-      const { list, since, beginsAt, arrival, firstSeen, lastSeen, endedBy } = follow;
+      const { list, since, arrival, firstSeen, lastSeen, endedBy } = follow;
+      const beginsAt = beginningOf(follow, snapshots);
       const listedAs = follow.name === name ? null : follow.name;
       const untouched = seq === 0 && firstSeen === 1 && lastSeen === null && listedAs === null;
       if (untouched && list === 'followers' && arrival === Arrival.earlier && beginsAt === since) {
@@ -176,7 +177,12 @@ async function writeAccounts(sql: Sql, accounts: Account[]): Promise<void> {
 }
 
 /** Writes the accounts that changed. */
-export async function saveLedger(sql: Sql, { changed }: Ledger, pace: Pace): Promise<void> {
+export async function saveLedger(
+  sql: Sql,
+  { changed }: Ledger,
+  snapshots: Snapshot[],
+  pace: Pace,
+): Promise<void> {
   const lastStoredId = await lastAccountId(sql);
   async function write(from: number, to: number): Promise<void> {
     const accounts = changed.slice(from, to);
@@ -186,7 +192,7 @@ export async function saveLedger(sql: Sql, { changed }: Ledger, pace: Pace): Pro
       await sql.run(`DELETE FROM aliases WHERE account_id ${GIVEN}`, given);
       await sql.run(`DELETE FROM accounts WHERE id ${GIVEN}`, given);
     }
-    await writeAccounts(sql, accounts);
+    await writeAccounts(sql, accounts, snapshots);
   }
   await inBatches(changed.length, pace, write, lastStoredId > 0 ? REWRITES_PER_CALL : undefined);
 }

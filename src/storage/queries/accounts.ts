@@ -22,12 +22,13 @@ export function listAccounts(
   { search = '', limit = -1 }: ListOptions = {},
 ): Promise<ListedAccount[]> {
   const text = search.trim().replace(/^@/, '').toLowerCase();
-  const { rows, order, large } = selectionSql(selection, text !== '');
-  // For a large list, one pass over all names is quicker than looking up each row's.
+  const { rows, order, large } = selectionSql(selection, text.length > 1);
+  // In a large list one letter soon fills a page. For more, a pass over all names beats looking up each row's.
   const formerNameFits = 'SELECT account_id FROM aliases WHERE instr(name, ?)';
-  const found = large
-    ? `WHERE e.id IN (SELECT id FROM accounts NOT INDEXED WHERE instr(name, ?) UNION ALL ${formerNameFits})`
-    : `WHERE instr((SELECT name FROM accounts WHERE id = e.id), ?) OR e.id IN (${formerNameFits})`;
+  const found =
+    large && text.length > 1
+      ? `WHERE e.id IN (SELECT id FROM accounts NOT INDEXED WHERE instr(name, ?) UNION ALL ${formerNameFits})`
+      : `WHERE instr((SELECT name FROM accounts WHERE id = e.id), ?) OR e.id IN (${formerNameFits})`;
   return sql.all<ListedAccount>(
     `SELECT id, a.name, a.deleted, reason, at, after,
        (SELECT name FROM aliases WHERE account_id = id AND name <> a.name
