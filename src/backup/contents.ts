@@ -93,7 +93,7 @@ function checkReferences({ snapshots, marks, anchors, cleanupActions }: BackupCo
 }
 
 export async function decodeContents(body: Uint8Array, pace: Pace): Promise<BackupContents> {
-  await pace.rest();
+  await pace.pause();
   const json = parseJson(body);
   await pace.rest();
   const { data: head } = headSchema.safeParse(json);
