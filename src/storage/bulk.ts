@@ -6,6 +6,9 @@ const ROWS_PER_CALL = 5000;
 
 export const LIST_ID = { followers: 0, following: 1 } as const;
 
+/** Follows a column, and takes a JSON array of its values as the parameter. */
+export const GIVEN = 'IN (SELECT value FROM json_each(?))';
+
 /** `columns` maps each column to its SQL, in which `$0`, `$1`... are the cells of a row. */
 export async function insertRows(
   sql: Sql,
@@ -57,6 +60,12 @@ export async function selectRows<Row extends SqlValue[]>(
   return rows;
 }
 
+/** 0 for an empty table. */
+export async function lastIdIn(sql: Sql, table: string): Promise<number> {
+  const [{ last }] = await sql.all<{ last: number | null }>(`SELECT max(id) AS last FROM ${table}`);
+  return last ?? 0;
+}
+
 /** Calls `work` with SQL conditions that cover the table's ids, one batch each. */
 export async function inIdRanges(
   sql: Sql,
@@ -65,6 +74,5 @@ export async function inIdRanges(
   work: (range: string) => Promise<unknown>,
   size: number = 2 * ROWS_PER_CALL,
 ): Promise<void> {
-  const [{ last }] = await sql.all<{ last: number | null }>(`SELECT max(id) AS last FROM ${table}`);
-  await inBatches(last ?? 0, pace, (from, to) => work(`id > ${from} AND id <= ${to}`), size);
+  await inBatches(await lastIdIn(sql, table), pace, (from, to) => work(`id > ${from} AND id <= ${to}`), size);
 }

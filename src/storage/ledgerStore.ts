@@ -5,7 +5,7 @@ import { beginningOf } from '../history/arrivals';
 import { Ledger } from '../history/ledger';
 import { Arrival, type Account, type ArrivalKind, type Delta, type Snapshot } from '../history/types';
 import { inBatches, type Pace } from '../utils/pace';
-import { inCalls, inOrder, insertRows, LIST_ID, selectColumns, selectRows } from './bulk';
+import { GIVEN, inCalls, inOrder, insertRows, lastIdIn, LIST_ID, selectColumns, selectRows } from './bulk';
 import type { Sql, SqlValue } from './database';
 
 const FOLLOW_COLUMNS = [
@@ -40,8 +40,6 @@ type FollowRow = [
 
 /** Rewriting stored accounts touches scattered pages, and takes far longer than adding to empty tables. */
 const REWRITES_PER_CALL = 500;
-
-const GIVEN = 'IN (SELECT value FROM json_each(?))';
 
 /** The accounts that share a name or an absent second with the delta, and those carried forward. */
 async function findTouched(sql: Sql, delta: Delta, pace: Pace): Promise<number[]> {
@@ -111,14 +109,9 @@ async function readAccounts(sql: Sql, ids: number[]): Promise<Map<number, Accoun
   return accounts;
 }
 
-async function lastAccountId(sql: Sql): Promise<number> {
-  const [{ last }] = await sql.all<{ last: number | null }>('SELECT max(id) AS last FROM accounts');
-  return last ?? 0;
-}
-
 /** A ledger with all that a step needs for this delta, and no more. */
 export async function loadLedger(sql: Sql, delta: Delta, pace: Pace): Promise<Ledger> {
-  const lastId = await lastAccountId(sql);
+  const lastId = await lastIdIn(sql, 'accounts');
   const ledger = new Ledger(lastId + 1);
   const ids = lastId === 0 ? [] : await findTouched(sql, delta, pace.share(0, 0.3));
   await inCalls(ids.length, pace.share(0.3, 1), async (from, to) => {
@@ -183,7 +176,7 @@ export async function saveLedger(
   snapshots: Snapshot[],
   pace: Pace,
 ): Promise<void> {
-  const lastStoredId = await lastAccountId(sql);
+  const lastStoredId = await lastIdIn(sql, 'accounts');
   async function write(from: number, to: number): Promise<void> {
     const accounts = changed.slice(from, to);
     if (lastStoredId > 0) {

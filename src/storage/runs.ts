@@ -2,7 +2,7 @@
 import { LISTS, perList, type FollowList, type ListName, type Pairs, type PerList } from '../exports/types';
 import type { Delta } from '../history/types';
 import type { Pace } from '../utils/pace';
-import { inCalls, inIdRanges, insertRows, LIST_ID, selectColumns } from './bulk';
+import { GIVEN, inCalls, inIdRanges, insertRows, LIST_ID, selectColumns } from './bulk';
 import type { Sql, SqlValue } from './database';
 
 const noPairs = (): Pairs => ({ names: [], seconds: [] });
@@ -152,7 +152,7 @@ export async function insertLists(
     const { gone, appeared, goneIds } = await diff(sql, list, lists[list], position, pace.share(0, 0.4));
     delta[list] = { gone, appeared };
     await inCalls(goneIds.length, pace.share(0.4, 0.5), async (from, to) => {
-      const chosen = 'id IN (SELECT value FROM json_each(?))';
+      const chosen = `id ${GIVEN}`;
       const ids = [JSON.stringify(goneIds.slice(from, to))];
       if (next) {
         const rest = `SELECT list, name, since, ${next}, ends FROM runs WHERE ${chosen}`;
