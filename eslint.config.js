@@ -4,6 +4,7 @@ const globals = require('globals');
 
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NOT_PLAIN = ['react', 'react-*', '@react-native*', 'expo', 'expo-*', '@expo/*', '*sqlite*'];
+const STEPS = ['if', 'for', 'while', 'try', 'switch', 'function'];
 const OUTER_LAYERS = ['storage', 'platform', 'hooks', 'components', 'state'].map(
   (folder) => `**/${folder}/**`,
 );
@@ -13,6 +14,7 @@ module.exports = defineConfig([
   expo,
   // It cannot follow the re-exports of Expo's packages, and the type check does its job.
   { rules: { 'import/namespace': 'off' } },
+  { rules: { curly: 'error' } },
   {
     files: ['*.js', 'scripts/**', 'tests/**', 'e2e/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
@@ -20,6 +22,11 @@ module.exports = defineConfig([
   {
     files: ['{app,src,scripts}/**/*.{ts,tsx}'],
     rules: {
+      'padding-line-between-statements': [
+        'error',
+        { blankLine: 'always', prev: '*', next: STEPS },
+        { blankLine: 'always', prev: STEPS, next: '*' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'no-restricted-globals': [

@@ -2,7 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppColumn } from '../src/components/frame/AppColumn';
-import { CrashGuard } from '../src/components/frame/CrashGuard';
+import { CrashScreenBoundary } from '../src/components/frame/CrashScreenBoundary';
 import { DataProvider } from '../src/components/frame/DataProvider';
 import { PromptProvider } from '../src/components/frame/PromptProvider';
 import { PurchaseGate } from '../src/components/frame/PurchaseGate';
@@ -20,7 +20,7 @@ export default function RootLayout(): ReactNode {
     <AppColumn>
       <Startup>
         {(db) => (
-          <CrashGuard>
+          <CrashScreenBoundary>
             <PromptProvider>
               <PurchaseGate entitlement={storeEntitlement}>
                 <DataProvider own={db}>
@@ -29,7 +29,7 @@ export default function RootLayout(): ReactNode {
                 </DataProvider>
               </PurchaseGate>
             </PromptProvider>
-          </CrashGuard>
+          </CrashScreenBoundary>
         )}
       </Startup>
     </AppColumn>

@@ -15,7 +15,10 @@ export default function AccountsScreen(): ReactNode {
   const kind = FIGURE_KINDS.find((each) => each === params.kind);
   const position = Number(params.position) || 0;
   const selection = useMemo(() => kind && { kind, position }, [kind, position]);
-  if (!selection) return <Redirect href="/" />;
+
+  if (!selection) {
+    return <Redirect href="/" />;
+  }
 
   const about = t(`about.${selection.kind}`);
   return (

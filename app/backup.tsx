@@ -6,14 +6,14 @@ import { Button } from '../src/components/Button';
 import { Callout } from '../src/components/Callout';
 import { PassphraseField } from '../src/components/PassphraseField';
 import { PushedScreen } from '../src/components/PushedScreen';
-import { Working } from '../src/components/Working';
+import { ProgressPanel } from '../src/components/ProgressPanel';
 import { useAppState } from '../src/hooks/useAppState';
 import { useData } from '../src/hooks/useData';
 import { useJob } from '../src/hooks/useJob';
 import { useTexts } from '../src/hooks/useTexts';
 import { goBack } from '../src/navigation/routes';
 import { platformCrypto } from '../src/platform/crypto';
-import { shareFile } from '../src/platform/files';
+import { shareFile } from '../src/platform/shareSheet';
 import { isoDay, nowInSeconds } from '../src/utils/time';
 
 export default function BackupScreen(): ReactNode {
@@ -28,7 +28,11 @@ export default function BackupScreen(): ReactNode {
 
   function create(): void {
     setTried(true);
-    if (password !== repeated) return;
+
+    if (password !== repeated) {
+      return;
+    }
+
     void job.start(async (pace) => {
       const name = `follower-analyzer-${isoDay(nowInSeconds())}.fabackup`;
       const file = await createBackup(own, { settings, password, crypto: platformCrypto, pace });
@@ -40,7 +44,7 @@ export default function BackupScreen(): ReactNode {
   return (
     <PushedScreen title={t('backup.title')}>
       {job.progress !== null ? (
-        <Working title={t('backup.working')} note={password && t('backup.slow')} onCancel={goBack} />
+        <ProgressPanel title={t('backup.working')} note={password && t('backup.slow')} onCancel={goBack} />
       ) : (
         <>
           {created && (

@@ -5,7 +5,7 @@ import { AppText } from '../src/components/AppText';
 import { Button } from '../src/components/Button';
 import { EmptyState } from '../src/components/EmptyState';
 import { FactRow } from '../src/components/FactRow';
-import { CleanupCard } from '../src/components/lists/CleanupCard';
+import { CleanupCard } from '../src/components/cleanup/CleanupCard';
 import { FollowersIncomplete } from '../src/components/lists/FollowersIncomplete';
 import { PushedScreen } from '../src/components/PushedScreen';
 import { useAction } from '../src/hooks/useAction';
@@ -13,7 +13,7 @@ import { useData } from '../src/hooks/useData';
 import { useNowMs } from '../src/hooks/useNowMs';
 import { useQuery } from '../src/hooks/useQuery';
 import { useTexts } from '../src/hooks/useTexts';
-import { readCleanup, recordDone } from '../src/storage/cleanupStore';
+import { readCleanup, recordDone } from '../src/cleanup/queue';
 import type { Sql } from '../src/storage/database';
 
 function minutesAndSeconds(ms: number): string {
@@ -28,14 +28,20 @@ export default function CleanupScreen(): ReactNode {
   const tickMs = useNowMs();
   const [skipped, setSkipped] = useState(0);
   const cleanup = useQuery(useCallback((sql: Sql) => readCleanup(sql, skipped), [skipped]));
-  if (!cleanup) return <PushedScreen title={t('cleanup.title')} />;
+
+  if (!cleanup) {
+    return <PushedScreen title={t('cleanup.title')} />;
+  }
 
   const { open, next, waiting, actionsMs } = cleanup;
   const nowMs = Math.max(tickMs, actionsMs[0] ?? 0);
   const { count, unlocksAtMs } = countHour(actionsMs, nowMs);
 
   function content(): ReactNode {
-    if (!open) return <FollowersIncomplete />;
+    if (!open) {
+      return <FollowersIncomplete />;
+    }
+
     if (unlocksAtMs !== null) {
       const body = t('cleanup.lockedBody', {
         limit: HOURLY_LIMIT,
@@ -43,6 +49,7 @@ export default function CleanupScreen(): ReactNode {
       });
       return <EmptyState icon="lock-closed-outline" title={t('cleanup.locked')} body={body} />;
     }
+
     if (!next) {
       return (
         <EmptyState icon="checkmark-done-outline" title={t('cleanup.end')} body={t('cleanup.endBody')}>
@@ -50,6 +57,7 @@ export default function CleanupScreen(): ReactNode {
         </EmptyState>
       );
     }
+
     const done = (): Promise<void> => run(() => recordDone(shown, next.id, Date.now()));
     return <CleanupCard key={next.id} account={next} onDone={done} onSkip={() => setSkipped(skipped + 1)} />;
   }

@@ -8,7 +8,7 @@ import { PushedScreen } from '../src/components/PushedScreen';
 import { warningsOf } from '../src/history/warnings';
 import { useQuery } from '../src/hooks/useQuery';
 import { useTexts } from '../src/hooks/useTexts';
-import { readSnapshots } from '../src/storage/snapshots';
+import { readSnapshots } from '../src/storage/record/snapshots';
 
 export default function HistoryScreen(): ReactNode {
   const { t, format } = useTexts();

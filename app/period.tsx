@@ -25,7 +25,10 @@ export default function PeriodScreen(): ReactNode {
     () => unit && periodsBetween(unit, start, start).map((period) => ({ kind, ...period }))[0],
     [unit, start, kind],
   );
-  if (!unit || !selection) return <Redirect href="/" />;
+
+  if (!unit || !selection) {
+    return <Redirect href="/" />;
+  }
 
   const empty =
     kind === 'lostIn' && selection.end <= firstExportAt ? (

@@ -6,7 +6,7 @@ import { Callout } from '../src/components/Callout';
 import { FactRow } from '../src/components/FactRow';
 import { PassphraseField } from '../src/components/PassphraseField';
 import { PushedScreen } from '../src/components/PushedScreen';
-import { Working } from '../src/components/Working';
+import { ProgressPanel } from '../src/components/ProgressPanel';
 import { useRestore } from '../src/hooks/useRestore';
 import { useTexts } from '../src/hooks/useTexts';
 import { goBack } from '../src/navigation/routes';
@@ -21,9 +21,9 @@ export default function RestoreScreen(): ReactNode {
     return (
       <PushedScreen title={t('restore.title')}>
         {replacing ? (
-          <Working title={t('restore.working')} progress={job.progress} onCancel={job.cancel} />
+          <ProgressPanel title={t('restore.working')} progress={job.progress} onCancel={job.cancel} />
         ) : (
-          <Working
+          <ProgressPanel
             title={t('restore.checking')}
             note={encrypted ? t('backup.slow') : undefined}
             onCancel={goBack}

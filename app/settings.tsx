@@ -43,7 +43,10 @@ export default function SettingsScreen(): ReactNode {
   ): void {
     void run(async () => {
       const value = await choose(title, values, label, current);
-      if (value !== null) apply(value);
+
+      if (value !== null) {
+        apply(value);
+      }
     });
   }
 

@@ -106,7 +106,9 @@ test('cancelling, leaving or closing in mid-import stores nothing', async ({ app
   ];
   for (const [stage, interrupt] of interruptions) {
     await app.pick(path);
-    if (stage === 'Saving') await app.tap('Save');
+    if (stage === 'Saving') {
+      await app.tap('Save');
+    }
     await expect(app.control('progressbar', stage)).not.toHaveAttribute('aria-valuenow', '0');
     await interrupt();
     await expect(app.text('Never signs in', { exact: true })).toBeVisible();

@@ -1,8 +1,8 @@
 // Visits every screen. With SCREENSHOTS set to a folder, it also saves a picture of each there.
-import de from '../src/i18n/locales/de.json';
-import en from '../src/i18n/locales/en.json';
-import es from '../src/i18n/locales/es.json';
-import pl from '../src/i18n/locales/pl.json';
+import { de } from '../src/i18n/locales/de';
+import { en } from '../src/i18n/locales/en';
+import { es } from '../src/i18n/locales/es';
+import { pl } from '../src/i18n/locales/pl';
 import {
   at,
   crowd,
@@ -44,8 +44,9 @@ for (const [locale, t, scale] of [
         await (typeof ready === 'string' ? app.text(ready) : ready).last().waitFor();
         await page.mouse.move(0, 0);
         await audit(page, screen);
-        if (process.env.SCREENSHOTS)
+        if (process.env.SCREENSHOTS) {
           await page.screenshot({ path: `${process.env.SCREENSHOTS}/${locale}-${screen}.png` });
+        }
       };
     });
 

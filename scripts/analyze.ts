@@ -20,13 +20,17 @@ async function main(): Promise<void> {
     },
   });
   const windowDays = Number(values.window ?? DEFAULT_WINDOW_DAYS);
-  if (!Number.isInteger(windowDays) || windowDays < 1)
+
+  if (!Number.isInteger(windowDays) || windowDays < 1) {
     throw new Error('--window takes a whole number of days.');
+  }
 
   const db = await openDatabase(connect(values.db));
   const imports: ImportResult[] = [];
-  for (const path of positionals)
+
+  for (const path of positionals) {
     imports.push(await importPick(db, pickAt(path), { allTime: values['all-time'] }));
+  }
 
   const report = await db.read(async (sql) => ({
     ...(await reportHistory(sql, windowDays)),

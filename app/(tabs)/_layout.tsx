@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { TabBar, TABS } from '../../src/components/frame/TabBar';
 import { useQuery } from '../../src/hooks/useQuery';
-import { readLatestSnapshots } from '../../src/storage/snapshots';
+import { readLatestSnapshots } from '../../src/storage/record/snapshots';
 
 export default function TabsLayout(): ReactNode {
   const hasExports = Boolean(useQuery(readLatestSnapshots)?.length);

@@ -26,8 +26,14 @@ export default function HomeScreen(): ReactNode {
   const overview = useQuery(readOverview);
   const reminder = useAppState((state) => state.settings.reminder);
   const openExport = useOpenExport();
-  if (overview === undefined) return <View style={shared.page} />;
-  if (overview === null) return <Welcome />;
+
+  if (overview === undefined) {
+    return <View style={shared.page} />;
+  }
+
+  if (overview === null) {
+    return <Welcome />;
+  }
 
   const { latest } = overview;
   return (

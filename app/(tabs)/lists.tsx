@@ -15,7 +15,7 @@ import { useShareList } from '../../src/hooks/useShareList';
 import { useTexts } from '../../src/hooks/useTexts';
 import { LIST_TABS, uiChanged } from '../../src/state/slices';
 import type { Selection } from '../../src/storage/queries/selections';
-import { readLatestSnapshots } from '../../src/storage/snapshots';
+import { readLatestSnapshots } from '../../src/storage/record/snapshots';
 
 export default function ListsScreen(): ReactNode {
   const { t } = useTexts();
@@ -27,7 +27,10 @@ export default function ListsScreen(): ReactNode {
   const share = useShareList(selection, t(`titles.${kind}`));
 
   function explainEmpty(): ReactNode {
-    if (kind === 'notFollowingBack' && latest?.complete === false) return <FollowersIncomplete />;
+    if (kind === 'notFollowingBack' && latest?.complete === false) {
+      return <FollowersIncomplete />;
+    }
+
     if ((kind === 'youStillFollow' || kind === 'followUnfollow') && !previous) {
       return (
         <EmptyState
@@ -37,6 +40,7 @@ export default function ListsScreen(): ReactNode {
         />
       );
     }
+
     return <EmptyState icon="people-outline" title={t('lists.empty')} body={t(`empty.${kind}`)} />;
   }
 

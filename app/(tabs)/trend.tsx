@@ -17,7 +17,7 @@ import { periodName } from '../../src/i18n/periodNames';
 import { uiChanged } from '../../src/state/slices';
 import type { Sql } from '../../src/storage/database';
 import { readTrend } from '../../src/storage/queries/timeSeries';
-import { readLatestSnapshots } from '../../src/storage/snapshots';
+import { readLatestSnapshots } from '../../src/storage/record/snapshots';
 import { shared } from '../../src/theme/shared';
 
 export default function TrendScreen(): ReactNode {

@@ -17,9 +17,9 @@ import { useOutsideLinks } from '../../src/hooks/useOutsideLinks';
 import { useQuery } from '../../src/hooks/useQuery';
 import { useTexts } from '../../src/hooks/useTexts';
 import type { Sql } from '../../src/storage/database';
-import { setIgnored } from '../../src/storage/marks';
+import { setIgnored } from '../../src/storage/record/marks';
 import { readAccount } from '../../src/storage/queries/accountDetail';
-import { readLatestSnapshots } from '../../src/storage/snapshots';
+import { readLatestSnapshots } from '../../src/storage/record/snapshots';
 
 export default function AccountScreen(): ReactNode {
   const { t } = useTexts();

@@ -9,7 +9,7 @@ import { ExportSummary } from '../../src/components/import/ExportSummary';
 import { ExportWarnings } from '../../src/components/import/ExportWarnings';
 import { MenuRow } from '../../src/components/MenuRow';
 import { PushedScreen } from '../../src/components/PushedScreen';
-import { Working } from '../../src/components/Working';
+import { ProgressPanel } from '../../src/components/ProgressPanel';
 import { useAction } from '../../src/hooks/useAction';
 import { useData } from '../../src/hooks/useData';
 import { useJob } from '../../src/hooks/useJob';
@@ -17,8 +17,8 @@ import { usePrompts } from '../../src/hooks/usePrompts';
 import { useQuery } from '../../src/hooks/useQuery';
 import { useTexts } from '../../src/hooks/useTexts';
 import { goBack, goHome } from '../../src/navigation/routes';
-import { correctSnapshot, deleteSnapshot, type Choices } from '../../src/storage/historyStore';
-import { readSnapshots } from '../../src/storage/snapshots';
+import { correctSnapshot, deleteSnapshot, type Choices } from '../../src/importing/save';
+import { readSnapshots } from '../../src/storage/record/snapshots';
 import type { Pace } from '../../src/utils/pace';
 import { nowInSeconds } from '../../src/utils/time';
 
@@ -37,7 +37,7 @@ export default function SnapshotScreen(): ReactNode {
     return (
       <PushedScreen title={t('history.entry')}>
         {job.progress !== null && (
-          <Working title={t('history.working')} progress={job.progress} onCancel={job.cancel} />
+          <ProgressPanel title={t('history.working')} progress={job.progress} onCancel={job.cancel} />
         )}
       </PushedScreen>
     );
@@ -53,10 +53,15 @@ export default function SnapshotScreen(): ReactNode {
   ): Promise<void> {
     return run(async () => {
       const option = { label: t(`common.${action}`), danger: action === 'delete' };
-      if (!(await confirm(t(`history.${action}Question`), t(`history.${action}Body`), option))) return;
+
+      if (!(await confirm(t(`history.${action}Question`), t(`history.${action}Body`), option))) {
+        return;
+      }
+
       await job.start((pace) => work(pace).then(leave));
     });
   }
+
   const save = (): Promise<void> =>
     afterAsking('save', (pace) => correctSnapshot(shown, id, choices, nowInSeconds(), pace), goBack);
   const remove = (): Promise<void> =>

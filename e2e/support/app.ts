@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { test as base, expect } from '@playwright/test';
 
-import en from '../../src/i18n/locales/en.json';
+import { en } from '../../src/i18n/locales/en';
 
 export { expect };
 
@@ -100,7 +100,9 @@ export class App {
 
   async restore(file, password) {
     await this.pick([file], this.texts.restore.choose);
-    if (password) await this.page.getByLabel(this.texts.restore.password).fill(password);
+    if (password) {
+      await this.page.getByLabel(this.texts.restore.password).fill(password);
+    }
     await this.tap(this.texts.restore.start);
     await this.answer(this.texts.restore.replace);
   }

@@ -3,8 +3,8 @@ import { readExport } from '../../src/exports/readExport';
 import type { PickedFile } from '../../src/exports/types';
 import { warningsOf } from '../../src/history/warnings';
 import type { Database } from '../../src/storage/database';
-import { saveExport } from '../../src/storage/historyStore';
-import { reviewExport } from '../../src/storage/reviewExport';
+import { saveExport } from '../../src/importing/save';
+import { reviewExport } from '../../src/importing/review';
 import { createPace, type Pace } from '../../src/utils/pace';
 import { nowInSeconds } from '../../src/utils/time';
 import { sha256 } from './platform';
@@ -35,6 +35,7 @@ export async function importPick(
   const startMs = performance.now();
   const { checked, blocker } = await readExport(pick, { sha256, now, pace });
   const readMs = Math.round(performance.now() - startMs);
+
   if (!checked) {
     const cause = [blocker.kind, blocker.file].filter(Boolean).join(': ');
     return { status: 'blocked', problems: [codeOf(blocker)], cause, exportedAt: null, skipped: 0, readMs };
@@ -44,8 +45,15 @@ export async function importPick(
   const choices = { exportedAt: facts.fileDate, allTime };
   const review = await db.read((sql) => reviewExport(sql, checked, choices, pace));
   const read = { exportedAt: toIso(facts.fileDate), skipped: facts.skipped, readMs };
-  if (review.duplicate) return { status: 'duplicate', problems: [], ...read };
-  if (review.otherAccount) return { status: 'blocked', problems: ['other-account'], ...read };
+
+  if (review.duplicate) {
+    return { status: 'duplicate', problems: [], ...read };
+  }
+
+  if (review.otherAccount) {
+    return { status: 'blocked', problems: ['other-account'], ...read };
+  }
+
   await saveExport(db, checked, choices, now, pace);
   return { status: 'saved', problems: warningsOf({ ...facts, ...review }), ...read };
 }

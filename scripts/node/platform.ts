@@ -31,7 +31,10 @@ function fileAt(path: string): PickedFile {
 
 /** A file, or all the files in a folder. */
 export function pickAt(path: string): PickedFile[] {
-  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) return [fileAt(path)];
+  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) {
+    return [fileAt(path)];
+  }
+
   return readdirSync(path, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => fileAt(join(entry.parentPath, entry.name)));

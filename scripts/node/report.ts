@@ -8,7 +8,7 @@ import { listAccounts } from '../../src/storage/queries/accounts';
 import { readOverview } from '../../src/storage/queries/overview';
 import type { Reason, Selection } from '../../src/storage/queries/selections';
 import { readCurve, readTimeline, readTrend } from '../../src/storage/queries/timeSeries';
-import { readSnapshots } from '../../src/storage/snapshots';
+import { readSnapshots } from '../../src/storage/record/snapshots';
 import { toIso } from './importPick';
 
 type Change = { lost: string[]; gained: string[]; renamed: string[][]; unclear: string[] };
@@ -54,7 +54,11 @@ async function weeks(sql: Sql): Promise<Weeks> {
 
 async function curve(sql: Sql): Promise<Report['curve']> {
   const timeline = await readTimeline(sql);
-  if (!timeline) return {};
+
+  if (!timeline) {
+    return {};
+  }
+
   const months = periodsBetween(
     'month',
     timeline.firstFollowerAt,
@@ -71,7 +75,11 @@ async function curve(sql: Sql): Promise<Report['curve']> {
 export async function reportHistory(sql: Sql, windowDays: number): Promise<Report> {
   const overview = await readOverview(sql);
   const changes: Change[] = [];
-  for (const { position } of (await readSnapshots(sql)).slice(1)) changes.push(await changeAt(sql, position));
+
+  for (const { position } of (await readSnapshots(sql)).slice(1)) {
+    changes.push(await changeAt(sql, position));
+  }
+
   return {
     numbers: overview && {
       followers: overview.followers,
@@ -105,7 +113,11 @@ export async function reportAccount(
     [name.toLowerCase(), name.toLowerCase()],
   );
   const account = found && (await readAccount(sql, found.id, windowDays));
-  if (!account) return null;
+
+  if (!account) {
+    return null;
+  }
+
   const end = latestStint(account, 'followers')?.end;
   const loss = end?.unclear ? null : end;
   return {

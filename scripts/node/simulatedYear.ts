@@ -29,7 +29,9 @@ function score(people: Person[], listings: Listing[], losses: Loss[]): Score {
   const stint = (name: string, since: number | null): string => `${personOf.get(name)} ${since}`;
   const lastListed = new Map<string, number>();
   listings.forEach(({ followers }, i) => {
-    for (const [name, since] of Object.entries(followers)) lastListed.set(stint(name, since), i + 1);
+    for (const [name, since] of Object.entries(followers)) {
+      lastListed.set(stint(name, since), i + 1);
+    }
   });
   const standing = new Set(people.map(({ names, since }) => stint(names[0], since.followers)));
   const leavers = [...lastListed.keys()].filter((key) => !standing.has(key));
@@ -53,8 +55,12 @@ export async function simulateExports(
   const db = await openDatabase(sql);
   const listings: Listing[] = [];
   const uncut: Listing[] = [];
+
   for (let week = 0; week <= weeks; week++) {
-    if (week > 0) simulation.advance();
+    if (week > 0) {
+      simulation.advance();
+    }
+
     uncut.push(simulation.listing());
     listings.push(simulation.listing(week % 4 === 2 ? 365 : Infinity));
     const { now } = simulation;

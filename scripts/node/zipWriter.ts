@@ -17,7 +17,10 @@ export type ZipFiles = Record<string, unknown>;
 type Field = [bytes: 1 | 2 | 4 | 8, value: number];
 
 export function encodeFile(content: unknown): Uint8Array {
-  if (ArrayBuffer.isView(content)) return content as Uint8Array;
+  if (ArrayBuffer.isView(content)) {
+    return content as Uint8Array;
+  }
+
   return Buffer.from(typeof content === 'string' ? content : JSON.stringify(content, null, 2));
 }
 
@@ -54,7 +57,11 @@ function* pieces(files: ZipFiles, options: ZipOptions): Generator<Uint8Array | n
   for (const [path, content] of Object.entries(files)) {
     const plain = typeof content === 'number' ? content : encodeFile(content);
     const zeros = typeof plain === 'number';
-    if (zeros && !zeroCrcs.has(plain)) zeroCrcs.set(plain, crc32(Buffer.alloc(plain)));
+
+    if (zeros && !zeroCrcs.has(plain)) {
+      zeroCrcs.set(plain, crc32(Buffer.alloc(plain)));
+    }
+
     const data = deflate && !zeros ? deflateRawSync(plain) : plain;
     const [size, packedSize] = [plain, data].map((each) => (typeof each === 'number' ? each : each.length));
     const name = Buffer.from(path);
@@ -81,6 +88,7 @@ function* pieces(files: ZipFiles, options: ZipOptions): Generator<Uint8Array | n
   const listing = Buffer.concat(directory);
   const count = directory.length / 3;
   yield listing;
+
   if (zip64) {
     yield pack(u32(0x06064b50), u64(44), u16(45), u16(45), u32(0), u32(0), u64(count), u64(count));
     yield pack(
@@ -92,6 +100,7 @@ function* pieces(files: ZipFiles, options: ZipOptions): Generator<Uint8Array | n
       u32(1),
     );
   }
+
   const shortCount = u16(zip64 ? 0xffff : count);
   yield pack(
     u32(0x06054b50),
@@ -115,8 +124,10 @@ export function zipBytes(files: ZipFiles, options: ZipOptions): Buffer {
 export function writeZip(path: string, files: ZipFiles, options: ZipOptions): void {
   const descriptor = openSync(path, 'w');
   let position = 0;
+
   for (const piece of pieces(files, options)) {
     position += typeof piece === 'number' ? piece : writeSync(descriptor, piece, 0, piece.length, position);
   }
+
   closeSync(descriptor);
 }

@@ -1,6 +1,6 @@
 import type { Settings } from '../settings/settings';
 import type { Database } from '../storage/database';
-import { dumpAll } from '../storage/wholeDatabase';
+import { dumpAll } from './restore';
 import type { Sha256 } from '../utils/digest';
 import type { Pace } from '../utils/pace';
 import { seal, unseal, type Crypto, type SealedBackup } from './container';
@@ -25,5 +25,5 @@ export async function openBackup(
   sha256: Sha256,
   pace: Pace,
 ): Promise<BackupContents> {
-  return decodeContents(await unseal(sealed, password, sha256), pace);
+  return decodeContents(await unseal(sealed, password, sha256), sealed.header.version, pace);
 }

@@ -7,20 +7,12 @@ import * as z from 'zod';
 
 import type { PickedFile } from '../exports/types';
 import type { Sha256 } from '../utils/digest';
-
-export type BackupProblem =
-  'not-a-backup' | 'newer-version' | 'cut-off' | 'damaged' | 'wrong-password' | 'unreadable';
-
-export class BackupRefused extends Error {
-  constructor(readonly problem: BackupProblem) {
-    super(problem);
-  }
-}
+import { BackupRefused, parseJson } from './problems';
+import { BACKUP_VERSION } from './version';
 
 export type Crypto = { sha256: Sha256; randomBytes(length: number): Uint8Array };
 
 const FORMAT = 'fa-backup';
-const VERSION = 1;
 const ITERATIONS = 210_000;
 const TAG_BYTES = 16;
 const LONGEST_HEADER = 1024;
@@ -29,7 +21,7 @@ const NEWLINE = 10;
 
 const common = {
   format: z.literal(FORMAT),
-  version: z.literal(VERSION),
+  version: z.int().min(1).max(BACKUP_VERSION),
   length: z.int().min(0).max(LONGEST_BODY),
 };
 const headerSchema = z.discriminatedUnion('encrypted', [
@@ -61,35 +53,42 @@ export async function seal(
   password: string,
   crypto: Crypto,
 ): Promise<Uint8Array> {
-  const identity = { format: FORMAT, version: VERSION } as const;
+  const identity = { format: FORMAT, version: BACKUP_VERSION } as const;
+
   if (password === '') {
     const sha256 = bytesToHex(await crypto.sha256(body));
     return concatBytes(toLine({ ...identity, encrypted: false, sha256, length: body.length }), body);
   }
+
   const [salt, nonce] = [crypto.randomBytes(16), crypto.randomBytes(12)];
   const length = body.length + TAG_BYTES;
   const line = toLine({ ...identity, encrypted: true, salt: toBase64(salt), nonce: toBase64(nonce), length });
   return concatBytes(line, gcm(await deriveKey(password, salt), nonce, line).encrypt(body));
 }
 
-export function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    throw new BackupRefused('damaged');
-  }
-}
-
 function parseHeader(start: Uint8Array): Pick<SealedBackup, 'header' | 'headerLine'> {
-  if (!new TextDecoder().decode(start).includes(`"${FORMAT}"`)) throw new BackupRefused('not-a-backup');
+  if (!new TextDecoder().decode(start).includes(`"${FORMAT}"`)) {
+    throw new BackupRefused('not-a-backup');
+  }
+
   const headerLine = start.subarray(0, start.indexOf(NEWLINE) + 1);
-  if (headerLine.length === 0) throw new BackupRefused(start.length < LONGEST_HEADER ? 'cut-off' : 'damaged');
+
+  if (headerLine.length === 0) {
+    throw new BackupRefused(start.length < LONGEST_HEADER ? 'cut-off' : 'damaged');
+  }
 
   const json = parseJson(headerLine);
-  if (z.validate(z.object({ version: z.number().gt(VERSION) }), json))
+
+  if (z.validate(z.object({ version: z.number().gt(BACKUP_VERSION) }), json)) {
     throw new BackupRefused('newer-version');
+  }
+
   const { data: header } = headerSchema.safeParse(json);
-  if (!header) throw new BackupRefused('damaged');
+
+  if (!header) {
+    throw new BackupRefused('damaged');
+  }
+
   return { header, headerLine };
 }
 
@@ -99,12 +98,17 @@ export async function readSealed(picked: PickedFile): Promise<SealedBackup> {
     throw new BackupRefused('unreadable');
   };
   const file = await picked.open().catch(unreadable);
+
   try {
     const { header, headerLine } = parseHeader(
       await file.read(0, Math.min(file.size, LONGEST_HEADER)).catch(unreadable),
     );
     const length = file.size - headerLine.length;
-    if (length !== header.length) throw new BackupRefused(length < header.length ? 'cut-off' : 'damaged');
+
+    if (length !== header.length) {
+      throw new BackupRefused(length < header.length ? 'cut-off' : 'damaged');
+    }
+
     const body = new Uint8Array(await file.read(headerLine.length, length).catch(unreadable));
     return { header, headerLine, body };
   } finally {
@@ -114,11 +118,17 @@ export async function readSealed(picked: PickedFile): Promise<SealedBackup> {
 
 export async function unseal(sealed: SealedBackup, password: string, sha256: Sha256): Promise<Uint8Array> {
   const { header, headerLine, body } = sealed;
+
   if (!header.encrypted) {
-    if (bytesToHex(await sha256(body)) !== header.sha256) throw new BackupRefused('damaged');
+    if (bytesToHex(await sha256(body)) !== header.sha256) {
+      throw new BackupRefused('damaged');
+    }
+
     return body;
   }
+
   const key = await deriveKey(password, fromBase64(header.salt));
+
   try {
     return gcm(key, fromBase64(header.nonce), headerLine).decrypt(body);
   } catch {

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { LISTS } from '../exports/types';
 import { settingsSchema } from '../settings/settings';
 import { forEachPaced, inBatches, type Pace } from '../utils/pace';
-import { BackupRefused, parseJson } from './container';
+import { BackupRefused, parseJson } from './problems';
 
 const count = z.int().min(0);
 const time = z
@@ -53,6 +53,7 @@ export async function encodeContents(contents: BackupContents, pace: Pace): Prom
   const pieces: Uint8Array[] = [];
   const add = (text: string): number => pieces.push(new TextEncoder().encode(text));
   add(JSON.stringify({ settings: contents.settings, snapshots: contents.snapshots }).slice(0, -1));
+
   for (const table of ROW_TABLES) {
     const rows = contents[table];
     add(`,"${table}":[`);
@@ -61,12 +62,15 @@ export async function encodeContents(contents: BackupContents, pace: Pace): Prom
     );
     add(']');
   }
+
   add('}');
   return new Uint8Array(concatBytes(...pieces));
 }
 
 function check(holds: boolean): asserts holds {
-  if (!holds) throw new BackupRefused('damaged');
+  if (!holds) {
+    throw new BackupRefused('damaged');
+  }
 }
 
 /** The runs must add up to the counts that each snapshot states. */
@@ -77,7 +81,10 @@ async function checkRuns({ snapshots, runs }: BackupContents, pace: Pace): Promi
     const ends = run[4];
     check(begins <= snapshots.length && (ends === null || (ends > begins && ends <= snapshots.length)));
     changes[run[0]][begins - 1]++;
-    if (ends !== null) changes[run[0]][ends - 1]--;
+
+    if (ends !== null) {
+      changes[run[0]][ends - 1]--;
+    }
   });
   LISTS.forEach((list, listId) => {
     let listed = 0;
@@ -92,17 +99,23 @@ function checkReferences({ snapshots, marks, anchors, cleanupActions }: BackupCo
   check(markIds.size === marks.length && [...anchors, ...cleanupActions].every((row) => markIds.has(row[0])));
 }
 
-export async function decodeContents(body: Uint8Array, pace: Pace): Promise<BackupContents> {
+export async function decodeContents(
+  body: Uint8Array,
+  _version: number,
+  pace: Pace,
+): Promise<BackupContents> {
   await pace.pause();
   const json = parseJson(body);
   await pace.rest();
   const { data: head } = headSchema.safeParse(json);
   check(head !== undefined);
+
   for (const table of ROW_TABLES) {
     const rows: unknown = Reflect.get(Object(json), table);
     check(Array.isArray(rows));
     await forEachPaced(rows, pace, (row) => check(z.validate(ROW_SCHEMAS[table], row)));
   }
+
   const contents = { ...(json as BackupContents), ...head };
   checkReferences(contents);
   await checkRuns(contents, pace);

@@ -18,6 +18,7 @@ export function MomentField({ mode, label, value, earliest, latest, onChange }: 
     maximumDate: latest,
     onValueChange: (_: unknown, chosen: Date) => onChange(chosen),
   };
+
   if (Platform.OS === 'ios') {
     return <DateTimePicker {...picker} display="compact" locale={language} accessibilityLabel={label} />;
   }

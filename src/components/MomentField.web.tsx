@@ -21,7 +21,11 @@ export function MomentField({ mode, label, value, earliest, latest, onChange }: 
       max={latest && asText(latest)}
       onChange={({ target }) => {
         setDraft(target.value);
-        if (!target.validity.valid) return;
+
+        if (!target.validity.valid) {
+          return;
+        }
+
         onChange(new Date(mode === 'date' ? `${target.value}T12:00` : `2000-01-01T${target.value}`));
       }}
       onBlur={() => setDraft(null)}

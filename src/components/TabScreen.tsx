@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useQuery } from '../hooks/useQuery';
-import { readLatestSnapshots } from '../storage/snapshots';
+import { readLatestSnapshots } from '../storage/record/snapshots';
 import { shared } from '../theme/shared';
 import { AppText } from './AppText';
 import { ScrollBody } from './ScrollBody';
@@ -18,7 +18,10 @@ type TabScreenProps = {
 
 /** With nothing stored, every tab leads to Home, which then shows the welcome. */
 export function TabScreen({ title, children, actions, list }: TabScreenProps): ReactNode {
-  if (useQuery(readLatestSnapshots)?.length === 0) return <Redirect href="/" />;
+  if (useQuery(readLatestSnapshots)?.length === 0) {
+    return <Redirect href="/" />;
+  }
+
   return (
     <View style={shared.page}>
       <View style={[shared.line, shared.inset, styles.header]}>

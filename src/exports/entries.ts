@@ -37,15 +37,21 @@ function nameInLink(href: string): string {
  */
 export function parseListFile(bytes: Uint8Array, list: ListName, file: string): unknown[] | null {
   let content: unknown;
+
   try {
     content = JSON.parse(new TextDecoder().decode(bytes));
   } catch {
     throw new Blocked('damaged-json', file);
   }
+
   if (typeof content === 'object' && content !== null && !Array.isArray(content)) {
-    if (Object.keys(content).some((key) => key.startsWith('text_post_app'))) return null;
+    if (Object.keys(content).some((key) => key.startsWith('text_post_app'))) {
+      return null;
+    }
+
     content = Reflect.get(content, `relationships_${list}`) ?? content;
   }
+
   return Array.isArray(content) ? content : [content];
 }
 
@@ -56,19 +62,24 @@ export async function addEntries(list: FollowList, entries: unknown[], pace: Pac
   await inBatches(entries.length, pace, (from, to) => {
     for (let i = from; i < to; i++) {
       const entry = entries[i];
+
       if (!isEntry(entry)) {
         skipped++;
         continue;
       }
+
       const { value, href, timestamp } = entry.string_list_data?.[0] ?? entry;
       const name = (value?.trim() || entry.title?.trim() || nameInLink(href ?? '')).toLowerCase();
+
       if (name === '' || name.length > LONGEST_NAME || UNSTORABLE.test(name)) {
         skipped++;
         continue;
       }
+
       const since = toSecond(timestamp);
 
       const known = indexOf.get(name);
+
       if (known === undefined) {
         indexOf.set(name, names.push(name) - 1);
         seconds.push(since);

@@ -13,9 +13,13 @@ function noonInNames(names: string[]): number | null {
     for (const name of names) {
       const [, year, month, day] = pattern.exec(name) ?? [];
       const noon = new Date(Date.UTC(+year, +month - 1, +day, 12));
-      if (noon.getUTCMonth() === +month - 1) return noon.getTime() / 1000;
+
+      if (noon.getUTCMonth() === +month - 1) {
+        return noon.getTime() / 1000;
+      }
     }
   }
+
   return null;
 }
 
@@ -38,10 +42,15 @@ export function dateExport(
   const noon = noonInNames(names);
   const newest = newestFollow(lists);
   let stated = noon;
+
   if (entryTime !== null) {
     const credible =
       noon === null ? entryTime >= (newest ?? 0) - DAY : Math.abs(entryTime - noon) <= 36 * HOUR;
-    if (credible) stated = entryTime;
+
+    if (credible) {
+      stated = entryTime;
+    }
   }
+
   return { fileDate: clampExportDate(stated ?? newest ?? now, lists, now), dateEstimated: stated === null };
 }

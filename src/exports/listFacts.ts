@@ -15,8 +15,14 @@ export async function describeList({ seconds }: Pairs, now: number, pace: Pace):
   const widen = (from: number, to: number): void => {
     for (let i = from; i < to; i++) {
       const since = seconds[i];
-      if (since > newest && since <= latest) newest = since;
-      if (since < oldest && since > 0) oldest = since;
+
+      if (since > newest && since <= latest) {
+        newest = since;
+      }
+
+      if (since < oldest && since > 0) {
+        oldest = since;
+      }
     }
   };
   await inBatches(seconds.length, pace, widen);
@@ -39,16 +45,28 @@ async function inFixedOrder(pairs: Pairs, pace: Pace): Promise<Pairs> {
   await inBatches(seconds.length, pace, (from, to) => {
     for (let i = from; i < to && newestFirst; i++) {
       const next = i + 1 < seconds.length ? seconds[i + 1] : -1;
-      if (next === seconds[i]) continue;
+
+      if (next === seconds[i]) {
+        continue;
+      }
+
       newestFirst = next < seconds[i];
+
       if (i > groupStart) {
         const group = names.slice(groupStart, i + 1).sort();
-        for (let k = 0; k < group.length; k++) names[groupStart + k] = group[k];
+
+        for (let k = 0; k < group.length; k++) {
+          names[groupStart + k] = group[k];
+        }
       }
+
       groupStart = i + 1;
     }
   });
-  if (newestFirst) return { names, seconds };
+
+  if (newestFirst) {
+    return { names, seconds };
+  }
 
   const order = seconds.map((_, i) => i).sort((a, b) => seconds[b] - seconds[a]);
   await pace.rest();
@@ -61,6 +79,7 @@ async function inFixedOrder(pairs: Pairs, pace: Pace): Promise<Pairs> {
  */
 export async function hashLists(lists: PerList<Pairs>, sha256: Sha256, pace: Pace): Promise<string> {
   const digests: Uint8Array[] = [];
+
   for (const list of LISTS) {
     const { names, seconds } = await inFixedOrder(lists[list], pace);
     const hashBatch = async (from: number, to: number): Promise<void> => {
@@ -69,5 +88,6 @@ export async function hashLists(lists: PerList<Pairs>, sha256: Sha256, pace: Pac
     };
     await inBatches(names.length, pace, hashBatch, HASH_BATCH);
   }
+
   return bytesToHex(await sha256(concatBytes(...digests)));
 }

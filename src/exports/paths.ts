@@ -14,7 +14,11 @@ export function parseListPath(path: string): ListPath | null {
   const baseName = folders.pop() ?? '';
   const match = LIST_FILE.exec(baseName);
   const folder = folders.join('/').toLowerCase();
-  if (!match || OTHER_FOLDER.test(folder)) return null;
+
+  if (!match || OTHER_FOLDER.test(folder)) {
+    return null;
+  }
+
   return {
     list: match[1].toLowerCase() === 'followers' ? 'followers' : 'following',
     part: Number(match[2] ?? 1),
@@ -32,16 +36,32 @@ export function mayBeList(path: string): boolean {
 
 /** Whether `path` could be the path of another part of the list at `listPath`, with one byte damaged. */
 export function resemblesPart(path: string, listPath: string): boolean {
-  if (path.length !== listPath.length) return false;
+  if (path.length !== listPath.length) {
+    return false;
+  }
+
   let differences = 0;
-  for (let i = 0; i < path.length; i++) if (path[i] !== listPath[i]) differences++;
+
+  for (let i = 0; i < path.length; i++) {
+    if (path[i] !== listPath[i]) {
+      differences++;
+    }
+  }
+
   return differences <= 4;
 }
 
 /** Says what a pick without lists seems to be, from the picked files' names and some paths inside them. */
 export function guessContents(fileNames: string[], innerPaths: string[]): Problem['kind'] {
   const paths = innerPaths.map((path) => path.replace(/\\/g, '/'));
-  if ([...fileNames, ...paths].some((path) => FACEBOOK.test(path))) return 'facebook';
-  if (paths.some((path) => /\.zip$/i.test(path))) return 'nested-zip';
+
+  if ([...fileNames, ...paths].some((path) => FACEBOOK.test(path))) {
+    return 'facebook';
+  }
+
+  if (paths.some((path) => /\.zip$/i.test(path))) {
+    return 'nested-zip';
+  }
+
   return paths.some((path) => MEDIA.test(path)) ? 'media-only' : 'not-an-export';
 }

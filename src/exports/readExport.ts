@@ -39,10 +39,14 @@ async function check(files: ListFile[], { sha256, now, pace }: ReadOptions): Pro
 /** Turns one pick into two checked lists, or the problem that blocks it. Rejects only when cancelled. */
 export async function readExport(pick: PickedFile[], options: ReadOptions): Promise<Reading> {
   const contents: Contents = { parts: perList(() => []), format: null };
+
   try {
     const { files, somePaths } = await findLists(pick, options.pace.share(0, 0.05));
     const fileNames = pick.map((file) => file.name);
-    if (files.length === 0) throw new Blocked(guessContents(fileNames, somePaths));
+
+    if (files.length === 0) {
+      throw new Blocked(guessContents(fileNames, somePaths));
+    }
 
     files.sort((a, b) => a.part - b.part);
     const json = files.filter((file) => !file.html);
@@ -53,10 +57,17 @@ export async function readExport(pick: PickedFile[], options: ReadOptions): Prom
     contents.parts = perList((list) => [
       ...new Set((html ? files : json).filter((file) => file.list === list).map((file) => file.baseName)),
     ]);
-    if (html) throw new Blocked('html');
+
+    if (html) {
+      throw new Blocked('html');
+    }
+
     return { ...contents, checked: await check(json, options) };
   } catch (error) {
-    if (error instanceof Blocked) return { ...contents, blocker: error.problem };
+    if (error instanceof Blocked) {
+      return { ...contents, blocker: error.problem };
+    }
+
     throw error;
   }
 }

@@ -20,15 +20,24 @@ function checkOneExport(files: ListFile[]): void {
   const zipped = files.filter((file) => file.entry);
   const folders = new Set(zipped.map((file) => file.folder));
   const owners = new Set(zipped.flatMap((file) => ZIP_OWNER.exec(file.picked.name)?.[1] ?? []));
-  if (folders.size > 1 || owners.size > 1) throw new Blocked('several-accounts');
+
+  if (folders.size > 1 || owners.size > 1) {
+    throw new Blocked('several-accounts');
+  }
 }
 
 function checkParts(parts: PerList<number[]>): void {
   for (const list of LISTS) {
     const numbers = new Set(parts[list]);
-    if (numbers.size === 0) throw new Blocked(`missing-${list}`);
+
+    if (numbers.size === 0) {
+      throw new Blocked(`missing-${list}`);
+    }
+
     for (let part = 1; part <= numbers.size; part++) {
-      if (!numbers.has(part)) throw new Blocked('missing-part', `${list}_${part}.json`);
+      if (!numbers.has(part)) {
+        throw new Blocked('missing-part', `${list}_${part}.json`);
+      }
     }
   }
 }
@@ -48,32 +57,50 @@ export async function readLists(files: ListFile[], pace: Pace): Promise<ReadList
   checkParts(perList((list) => files.filter((file) => file.list === list).map((file) => file.part)));
   const totalBytes = files.reduce((sum, file) => sum + file.size, 0);
   const tooLarge = files.some((file) => file.size > MAX_LIST_FILE_BYTES || file.part > MAX_PARTS);
-  if (tooLarge || totalBytes > MAX_TOTAL_BYTES) throw new Blocked('too-large');
+
+  if (tooLarge || totalBytes > MAX_TOTAL_BYTES) {
+    throw new Blocked('too-large');
+  }
 
   const lists = perList((): FollowList => ({ names: [], seconds: [], indexOf: new Map() }));
   const partSizes = perList(() => new Map<number, number>());
   let skipped = 0;
   let entryCount = 0;
   let bytesDone = 0;
+
   for (const file of files) {
     const filePace = pace.share(bytesDone / totalBytes, (bytesDone + file.size) / totalBytes);
     bytesDone += file.size;
     const entries = await readEntries(file, filePace.share(0, 0.8));
-    if (!entries) continue;
+
+    if (!entries) {
+      continue;
+    }
+
     await filePace.rest(0.9);
     entryCount += entries.length;
-    if (entryCount > MAX_ENTRIES) throw new Blocked('too-large');
+
+    if (entryCount > MAX_ENTRIES) {
+      throw new Blocked('too-large');
+    }
 
     const list = lists[file.list];
     const sizeOfTwin = partSizes[file.list].get(file.part);
     const namesBefore = list.names.length;
     const malformed = await addEntries(list, entries, filePace.share(0.9, 1));
-    if (malformed > 0 && malformed === entries.length) throw new Blocked('unknown-layout', file.baseName);
-    if (sizeOfTwin === undefined) skipped += malformed;
+
+    if (malformed > 0 && malformed === entries.length) {
+      throw new Blocked('unknown-layout', file.baseName);
+    }
+
+    if (sizeOfTwin === undefined) {
+      skipped += malformed;
+    }
     // A part that was picked twice is harmless. Two different ones come from two exports.
     else if (sizeOfTwin !== entries.length || list.names.length > namesBefore) {
       throw new Blocked('several-accounts');
     }
+
     partSizes[file.list].set(file.part, entries.length);
   }
 

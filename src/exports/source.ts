@@ -16,7 +16,10 @@ export async function withSource<T>(file: PickedFile, work: (source: Source) => 
   const open = await file.open().catch(unreadable);
 
   async function bytes(offset: number, length: number): Promise<Uint8Array> {
-    if (offset < 0 || offset + length > open.size) throw new Blocked('damaged-zip', name);
+    if (offset < 0 || offset + length > open.size) {
+      throw new Blocked('damaged-zip', name);
+    }
+
     const read = await open.read(offset, length).catch(unreadable);
     return read.length === length ? read : unreadable();
   }

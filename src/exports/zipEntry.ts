@@ -20,9 +20,11 @@ export async function checkHeader(source: Source, entry: ZipEntry): Promise<numb
   const nameStart = entry.headerOffset + HEADER_SIZE;
   const nameLength = header.getUint16(26, true);
   const path = new TextDecoder().decode(await source.bytes(nameStart, nameLength));
+
   if (header.getUint32(0, true) !== HEADER_SIGNATURE || path !== entry.path) {
     throw new Blocked('damaged-zip', source.name);
   }
+
   return nameStart + nameLength + header.getUint16(28, true);
 }
 
@@ -34,14 +36,17 @@ async function inflate(packed: Uint8Array, size: number, pace: Pace): Promise<Ui
     output.set(chunk, filled);
     filled += chunk.length;
   });
+
   for (let from = 0; from < packed.length; from += INFLATE_STEP) {
     try {
       stream.push(packed.subarray(from, from + INFLATE_STEP), from + INFLATE_STEP >= packed.length);
     } catch {
       return null;
     }
+
     await pace.rest(from / packed.length);
   }
+
   return output.subarray(0, filled);
 }
 
@@ -49,15 +54,25 @@ export async function readZipEntry(source: Source, entry: ZipEntry, pace: Pace):
   if (entry.encrypted || (entry.method !== STORED && entry.method !== DEFLATED)) {
     throw new Blocked('unsupported-zip', source.name);
   }
-  if (entry.packedSize > MAX_LIST_FILE_BYTES) throw new Blocked('too-large');
+
+  if (entry.packedSize > MAX_LIST_FILE_BYTES) {
+    throw new Blocked('too-large');
+  }
 
   const packed = await source.bytes(await checkHeader(source, entry), entry.packedSize);
   const bytes = entry.method === STORED ? packed : await inflate(packed, entry.size, pace.share(0, 0.5));
-  if (bytes?.length !== entry.size) throw new Blocked('damaged-zip', source.name);
+
+  if (bytes?.length !== entry.size) {
+    throw new Blocked('damaged-zip', source.name);
+  }
 
   let crc = 0;
   const addToCrc = (from: number, to: number): number => (crc = crc32(bytes.subarray(from, to), crc));
   await inBatches(bytes.length, pace.share(0.5, 1), addToCrc, CRC_STEP);
-  if (crc !== entry.crc) throw new Blocked('damaged-zip', source.name);
+
+  if (crc !== entry.crc) {
+    throw new Blocked('damaged-zip', source.name);
+  }
+
   return bytes;
 }

@@ -11,10 +11,15 @@ export function isListed(follow: Follow): boolean {
 
 export function isDeleted({ follows }: Account): boolean {
   let deleted = false;
+
   for (let i = 0; i < follows.length; i++) {
-    if (isDeletedName(follows[i].name)) deleted = true;
-    else if (follows[i].lastSeen === null) return false;
+    if (isDeletedName(follows[i].name)) {
+      deleted = true;
+    } else if (follows[i].lastSeen === null) {
+      return false;
+    }
   }
+
   return deleted;
 }
 

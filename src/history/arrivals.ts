@@ -17,14 +17,20 @@ type Arrivals = {
 
 /** A follow from before this second would have been in an earlier export, had it not been away or out of range. */
 function newFrom(earlier: JudgedSnapshot[], list: ListName): number {
-  if (earlier.length === 0) return Infinity;
+  if (earlier.length === 0) {
+    return Infinity;
+  }
+
   const newest = (of: ListName): number => Math.max(...earlier.map((snapshot) => snapshot[of].newest ?? 0));
   return newest(list) || newest(otherList(list));
 }
 
 /** Without a date on one side, the name alone joins two follows, unless the new one began after a loss. */
 function continuesByName(follow: Follow, since: number, earlier: JudgedSnapshot[]): boolean {
-  if (follow.lastSeen === null || (since !== UNDATED && follow.since !== UNDATED)) return false;
+  if (follow.lastSeen === null || (since !== UNDATED && follow.since !== UNDATED)) {
+    return false;
+  }
+
   return follow.endedBy === null || since <= earlier[follow.lastSeen - 1].exportedAt;
 }
 
@@ -46,20 +52,33 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
 
   function add(name: string, since: number): void {
     const match = matches.get(name);
-    if (match === 'continued') return;
+
+    if (match === 'continued') {
+      return;
+    }
 
     const holder = ledger.holder(name);
     const last = holder && followsIn(holder, list).at(-1);
+
     if (last && continuesByName(last, since, earlier)) {
-      if (since !== UNDATED) last.since = since;
+      if (since !== UNDATED) {
+        last.since = since;
+      }
+
       return resume(ledger, last, name);
     }
 
     const followedAgain =
       last !== undefined && !isListed(last) && last.endedBy === null && since > last.since;
     let arrival: ArrivalKind = since >= firstNewSecond || followedAgain ? Arrival.new : Arrival.earlier;
-    if (since === UNDATED) arrival = undatedArrival;
-    if (match === 'unclear') arrival = Arrival.unclear;
+
+    if (since === UNDATED) {
+      arrival = undatedArrival;
+    }
+
+    if (match === 'unclear') {
+      arrival = Arrival.unclear;
+    }
 
     const account = holder ?? ledger.create(name);
     const follow: Follow = {
@@ -73,15 +92,19 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
       endedBy: null,
       unclear: false,
     };
+
     if (holder) {
       releaseListed(ledger, holder, list);
       ledger.touch(holder);
     }
+
     // `push` would reserve room for many follows in every account.
     account.follows = holder ? holder.follows.concat(follow) : [follow];
   }
 
   await inBatches(appeared.names.length, pace, (from, to) => {
-    for (let i = from; i < to; i++) add(appeared.names[i], appeared.seconds[i]);
+    for (let i = from; i < to; i++) {
+      add(appeared.names[i], appeared.seconds[i]);
+    }
   });
 }

@@ -22,16 +22,23 @@ function cutSigns(current: DatedExport, wasComplete: boolean, standing: number[]
   if (older.length >= 5 || (older.filter(overAYear).length >= 2 && reach <= YEAR_DAYS)) {
     signs.push('older-followers-gone');
   }
+
   if (!wasComplete || older.length > 0) {
     if (current.headStart >= TELLING_HEAD_START && (count >= MANY_FOLLOWERS || reach <= YEAR_DAYS)) {
       signs.push('following-starts-earlier');
     }
+
     const oneOrThreeYears = (reach >= 300 && reach <= YEAR_DAYS) || (reach >= 1066 && reach <= 1097);
+
     if (current.exportedAt < OCTOBER_2025 && count >= MANY_FOLLOWERS && oneOrThreeYears) {
       signs.push('round-range');
     }
   }
-  if (current.endsOnFullPart) signs.push('full-last-part');
+
+  if (current.endsOnFullPart) {
+    signs.push('full-last-part');
+  }
+
   return signs;
 }
 
@@ -58,8 +65,14 @@ export function judgeCoverage(
 
 /** The earliest second whose absence from this export's list means something. */
 export function coveredFrom(current: ExportFacts, coverage: Coverage, list: ListName): number {
-  if (!coverage.partial) return UNDATED;
-  if (list === 'following' && current.headStart >= TELLING_HEAD_START) return UNDATED;
+  if (!coverage.partial) {
+    return UNDATED;
+  }
+
+  if (list === 'following' && current.headStart >= TELLING_HEAD_START) {
+    return UNDATED;
+  }
+
   // A part can end in the middle of a shared second.
   const margin = list === 'followers' && current.endsOnFullPart ? 1 : 0;
   return (current[list].oldest ?? Infinity) + margin;

@@ -11,6 +11,7 @@ function move(ledger: Ledger, follows: Follow[], to: Account): void {
     ledger.indexName(to, follow.name);
     ledger.touch(from);
   }
+
   to.follows = [...to.follows, ...follows].sort((a, b) => a.firstSeen - b.firstSeen);
   ledger.touch(to);
 }
@@ -19,7 +20,10 @@ function move(ledger: Ledger, follows: Follow[], to: Account): void {
 export function splitOffSuccessor(ledger: Ledger, returned: Follow): void {
   const { account } = returned;
   const next = followsIn(account, returned.list).find((follow) => follow.firstSeen > returned.firstSeen);
-  if (!next) return;
+
+  if (!next) {
+    return;
+  }
 
   const successor = ledger.create(account.name);
   const later = account.follows.filter((follow) => follow.firstSeen >= next.firstSeen);
@@ -33,7 +37,10 @@ export function splitOffSuccessor(ledger: Ledger, returned: Follow): void {
 /** An account is listed once in a list. A follow still listed under its former name is someone else's. */
 export function releaseListed(ledger: Ledger, account: Account, list: Follow['list']): void {
   const stale = listedIn(account, list);
-  if (stale) move(ledger, [stale], ledger.create(stale.name));
+
+  if (stale) {
+    move(ledger, [stale], ledger.create(stale.name));
+  }
 }
 
 /** Lists a known follow again, under this name. */
@@ -45,9 +52,16 @@ export function resume(ledger: Ledger, follow: Follow, name: string): void {
 /** `renamed` has just given its account a name that the other list already knew as another account's. */
 export function mergeNamesake(ledger: Ledger, renamed: Follow): void {
   const { account, list } = renamed;
-  if (renamed.name !== account.name) return;
+
+  if (renamed.name !== account.name) {
+    return;
+  }
+
   const namesake = ledger.listed(otherList(list), account.name)?.account;
-  if (!namesake || namesake === account || namesake.name !== account.name) return;
+
+  if (!namesake || namesake === account || namesake.name !== account.name) {
+    return;
+  }
 
   releaseListed(ledger, account, otherList(list));
   releaseListed(ledger, namesake, list);
@@ -60,10 +74,15 @@ export function mergeNamesake(ledger: Ledger, renamed: Follow): void {
 /** A deleted account keeps its last name, and neither deletion nor its undoing counts as a rename. */
 export function rename(ledger: Ledger, follow: Follow, oldNameSeen: number, position: number): void {
   const { account, name } = follow;
-  if (isDeletedName(name) || name === account.name) return;
+
+  if (isDeletedName(name) || name === account.name) {
+    return;
+  }
+
   if (!isDeletedName(account.name)) {
     account.renames = [...account.renames, { from: account.name, to: name, oldNameSeen, position }];
   }
+
   account.name = name;
   ledger.touch(account);
 }

@@ -24,9 +24,13 @@ export class Ledger {
   /** Takes in a stored account. */
   load(account: Account): void {
     this.indexName(account, account.name);
+
     for (const follow of account.follows) {
       this.indexName(account, follow.name);
-      if (!isListed(follow)) this.indexAbsent(follow);
+
+      if (!isListed(follow)) {
+        this.indexAbsent(follow);
+      }
     }
   }
 
@@ -38,28 +42,42 @@ export class Ledger {
   }
 
   touch(account: Account): void {
-    if (!account.changed) this.changed.push(account);
+    if (!account.changed) {
+      this.changed.push(account);
+    }
+
     account.changed = true;
   }
 
   indexName(account: Account, name: string): void {
     const known = this.byName.get(name);
-    if (known === undefined) this.byName.set(name, account);
-    else if (!this.named(name).includes(account)) this.byName.set(name, [...this.named(name), account]);
+
+    if (known === undefined) {
+      this.byName.set(name, account);
+    } else if (!this.named(name).includes(account)) {
+      this.byName.set(name, [...this.named(name), account]);
+    }
   }
 
   /** The follow that `list` shows under this name. */
   listed(list: ListName, name: string): Follow | undefined {
     for (const account of this.named(name)) {
       const follow = listedIn(account, list);
-      if (follow?.name === name) return follow;
+
+      if (follow?.name === name) {
+        return follow;
+      }
     }
+
     return undefined;
   }
 
   /** The account that was last seen with this as its current name. */
   holder(name: string): Account | undefined {
-    if (!this.byName.has(name)) return undefined;
+    if (!this.byName.has(name)) {
+      return undefined;
+    }
+
     return this.named(name)
       .filter((account) => account.name === name && !isDeleted(account))
       .flatMap((account) => account.follows)
@@ -106,10 +124,20 @@ export class Ledger {
   }
 
   private indexAbsent(follow: Follow): void {
-    if (follow.endedBy === null) this.missing[follow.list].add(follow);
-    if (follow.since === UNDATED) return;
+    if (follow.endedBy === null) {
+      this.missing[follow.list].add(follow);
+    }
+
+    if (follow.since === UNDATED) {
+      return;
+    }
+
     const others = this.absentBySecond[follow.list].get(follow.since);
-    if (others) others.push(follow);
-    else this.absentBySecond[follow.list].set(follow.since, [follow]);
+
+    if (others) {
+      others.push(follow);
+    } else {
+      this.absentBySecond[follow.list].set(follow.since, [follow]);
+    }
   }
 }

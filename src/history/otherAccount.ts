@@ -16,13 +16,22 @@ export async function isAnotherAccount(a: Sample, b: Sample, pace: Pace): Promis
     await inBatches(a.seconds[list].length, pace, (start, end) => {
       const seconds = a.seconds[list].slice(start, end).filter(covered);
       countA += seconds.length;
-      for (let i = 0; i < seconds.length; i++) known.add(seconds[i]);
+
+      for (let i = 0; i < seconds.length; i++) {
+        known.add(seconds[i]);
+      }
     });
     await inBatches(b.seconds[list].length, pace, (start, end) => {
       const seconds = b.seconds[list].slice(start, end).filter(covered);
       countB += seconds.length;
-      for (let i = 0; i < seconds.length; i++) if (known.has(seconds[i])) shared++;
+
+      for (let i = 0; i < seconds.length; i++) {
+        if (known.has(seconds[i])) {
+          shared++;
+        }
+      }
     });
   }
+
   return Math.max(countA, countB) >= 20 && shared <= Math.min(countA, countB) / 10;
 }

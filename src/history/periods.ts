@@ -18,9 +18,11 @@ export function periodsBetween(unit: PeriodUnit, from: number, to: number): Peri
   const startOf = (n: number): number => new Date(year, month + n * months, day + n * days).getTime() / 1000;
 
   const periods: Period[] = [];
+
   for (let start = startOf(0); start <= to; start = periods[periods.length - 1].end) {
     periods.push({ start, end: startOf(periods.length + 1) });
   }
+
   return periods;
 }
 

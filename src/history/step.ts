@@ -16,10 +16,15 @@ export async function step(
   pace: Pace,
 ): Promise<Verdict> {
   const { position } = snapshot;
+
   for (const list of LISTS) {
     await forEachPaced(delta[list].gone.names, pace.share(0, 0.1), (name) => {
       const follow = ledger.listed(list, name);
-      if (!follow) throw new Error('The history does not match its runs.');
+
+      if (!follow) {
+        throw new Error('The history does not match its runs.');
+      }
+
       ledger.unlist(follow, position - 1);
     });
   }
@@ -28,6 +33,7 @@ export async function step(
   const coverage = judgeCoverage(snapshot, earlier.at(-1), standing);
 
   const matches = await matchBySecond(ledger, delta, position, pace.share(0.1, 0.2));
+
   for (const list of LISTS) {
     const { appeared } = delta[list];
     await addArrivals(ledger, { list, appeared, matches, snapshot, earlier }, pace.share(0.2, 0.9));
@@ -37,8 +43,11 @@ export async function step(
     const from = coveredFrom(snapshot, coverage, list);
     await forEachPaced([...ledger.missing[list]], pace.share(0.9, 1), (follow) => {
       // Out of range it is carried forward, unless its account has followed anew.
-      if (follow.since >= from || listedIn(follow.account, list)) ledger.end(follow, position, false);
+      if (follow.since >= from || listedIn(follow.account, list)) {
+        ledger.end(follow, position, false);
+      }
     });
   }
+
   return { ...coverage, standingFollowers: snapshot.followers.count + ledger.missing.followers.size };
 }

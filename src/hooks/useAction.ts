@@ -14,12 +14,19 @@ export function useAction(): RunAction {
 
   return useCallback(
     async (action) => {
-      if (running.current) return;
+      if (running.current) {
+        return;
+      }
+
       running.current = true;
+
       try {
         await action();
       } catch (error) {
-        if (error instanceof Cancelled) return;
+        if (error instanceof Cancelled) {
+          return;
+        }
+
         const diskFull = /disk is full|no space|quota/i.test(String(error));
         void tell(
           t('errors.failed'),

@@ -15,6 +15,10 @@ export const DataContext = createContext<Data | null>(null);
 
 export function useData(): Data {
   const data = useContext(DataContext);
-  if (!data) throw new Error('useData needs a DataProvider.');
+
+  if (!data) {
+    throw new Error('useData needs a DataProvider.');
+  }
+
   return data;
 }

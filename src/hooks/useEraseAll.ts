@@ -1,9 +1,9 @@
 import { useDispatch } from 'react-redux';
 
-import { clearCachedFiles } from '../platform/files';
+import { clearCachedFiles } from '../platform/cache';
 import { defaultSettings } from '../settings/settings';
 import { settingsChanged } from '../state/slices';
-import { eraseAll } from '../storage/wholeDatabase';
+import { eraseAll } from '../storage/erase';
 import { useAction } from './useAction';
 import { useAppState } from './useAppState';
 import { useData } from './useData';
@@ -21,8 +21,12 @@ export function useEraseAll(): () => void {
 
   return () =>
     void run(async () => {
-      if (!(await confirm(t('erase.question'), t('erase.body'), { label: t('common.delete'), danger: true })))
+      if (
+        !(await confirm(t('erase.question'), t('erase.body'), { label: t('common.delete'), danger: true }))
+      ) {
         return;
+      }
+
       const settings = defaultSettings(language);
       await eraseAll(own, settings);
       dispatch(settingsChanged(settings));

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { readExport } from '../exports/readExport';
+import { readPick } from '../exports/readPick';
 import type { Reading } from '../exports/types';
 import { platformCrypto } from '../platform/crypto';
 import { pickExport, type FilePick } from '../platform/picker';
@@ -10,22 +10,25 @@ import { useData } from './useData';
 import { useJob } from './useJob';
 import { takeWaitingPick } from './useOpenExport';
 
-type ExportReading = { reading: Reading | null; progress: number | null; pickAnother(): void };
+type ExportReading = { readings: Reading[] | null; progress: number | null; pickAnother(): void };
 
 /** Reads the pick that led to the Import screen, and any that is made there. */
 export function useExportReading(): ExportReading {
   const job = useJob();
   const run = useAction();
   const { leaveSample } = useData();
-  const [reading, setReading] = useState<Reading | null>(null);
+  const [readings, setReadings] = useState<Reading[] | null>(null);
 
   async function read(pick: FilePick | null): Promise<void> {
-    if (!pick) return;
+    if (!pick) {
+      return;
+    }
+
     leaveSample();
     await job.start(async (pace) => {
-      setReading(null);
+      setReadings(null);
       const options = { sha256: platformCrypto.sha256, now: nowInSeconds(), pace };
-      setReading(await readExport(pick.files, options).finally(pick.discard));
+      setReadings(await readPick(pick.files, options).finally(pick.discard));
     });
   }
 
@@ -33,7 +36,7 @@ export function useExportReading(): ExportReading {
   useEffect(() => readWaiting(), []);
 
   return {
-    reading,
+    readings,
     progress: job.progress,
     pickAnother: () => void run(async () => read(await pickExport())),
   };

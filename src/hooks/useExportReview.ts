@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import type { CheckedExport } from '../exports/types';
 import { goHome } from '../navigation/routes';
 import type { Sql } from '../storage/database';
-import { saveExport, type Choices } from '../storage/historyStore';
-import { reviewExport, type Review } from '../storage/reviewExport';
+import { saveExport, type Choices } from '../importing/save';
+import { reviewExport, type Review } from '../importing/review';
 import { createPace } from '../utils/pace';
 import { nowInSeconds } from '../utils/time';
 import { useData } from './useData';
@@ -42,8 +42,14 @@ export function useExportReview(checked: CheckedExport): ExportReview {
 
   async function save(): Promise<void> {
     const anyway = { label: t('import.anyway'), danger: true };
-    if (review?.otherAccount && !(await confirm(t('import.anywayQuestion'), t('import.anywayBody'), anyway)))
+
+    if (
+      review?.otherAccount &&
+      !(await confirm(t('import.anywayQuestion'), t('import.anywayBody'), anyway))
+    ) {
       return;
+    }
+
     await job.start(async (pace) => {
       await saveExport(own, checked, choices, nowInSeconds(), pace);
       setSaved(true);
@@ -60,7 +66,10 @@ export function useExportReview(checked: CheckedExport): ExportReview {
     job,
     choose(change) {
       setChoices({ ...choices, ...change });
-      if (change.exportedAt !== undefined) confirmDate(true);
+
+      if (change.exportedAt !== undefined) {
+        confirmDate(true);
+      }
     },
     confirmDate,
     save,

@@ -18,6 +18,9 @@ export function useOpenExport(): () => void {
   return () =>
     void run(async () => {
       waiting = await pickExport();
-      if (waiting) router.push('/import');
+
+      if (waiting) {
+        router.push('/import');
+      }
     });
 }

@@ -31,6 +31,9 @@ export function useQuery<T>(query: (sql: Sql) => Promise<T>): T | undefined {
     }, [db, query]),
   );
 
-  if (outcome.error) throw outcome.error;
+  if (outcome.error) {
+    throw outcome.error;
+  }
+
   return outcome.db === db ? outcome.value : undefined;
 }

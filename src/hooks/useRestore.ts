@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { openBackup } from '../backup/backup';
-import { BackupRefused, readSealed, type BackupProblem, type SealedBackup } from '../backup/container';
+import { readSealed, type SealedBackup } from '../backup/container';
+import { BackupRefused, type BackupProblem } from '../backup/problems';
 import { platformCrypto } from '../platform/crypto';
 import { pickBackup } from '../platform/picker';
 import { settingsChanged } from '../state/slices';
-import { restoreAll } from '../storage/wholeDatabase';
+import { restoreAll } from '../backup/restore';
 import { goHome } from '../navigation/routes';
 import { useAction } from './useAction';
 import { useData } from './useData';
@@ -36,13 +37,20 @@ export function useRestore(): Restore {
   const [replacing, setReplacing] = useState(false);
 
   function refuse(error: unknown): void {
-    if (!(error instanceof BackupRefused)) throw error;
+    if (!(error instanceof BackupRefused)) {
+      throw error;
+    }
+
     setProblem(error.problem);
   }
 
   async function pick(): Promise<void> {
     const picked = await pickBackup();
-    if (!picked) return;
+
+    if (!picked) {
+      return;
+    }
+
     setProblem(null);
     setFile(null);
     const [chosen] = picked.files;
@@ -51,7 +59,11 @@ export function useRestore(): Restore {
 
   async function restore(password: string): Promise<void> {
     const replace = { label: t('restore.replace'), danger: true };
-    if (!file || !(await confirm(t('restore.question'), t('restore.questionBody'), replace))) return;
+
+    if (!file || !(await confirm(t('restore.question'), t('restore.questionBody'), replace))) {
+      return;
+    }
+
     setProblem(null);
     setReplacing(false);
     await job.start((pace) =>

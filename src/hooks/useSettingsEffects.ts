@@ -30,13 +30,20 @@ export function useSettingsEffects(): void {
       channelName: t('reminder.title'),
     };
     let scheduled = false;
+
     try {
       scheduled = await inTurn(() => replaceReminder(schedule, notice));
-      if (schedule) dispatch(uiChanged({ reminderDenied: !scheduled }));
+
+      if (schedule) {
+        dispatch(uiChanged({ reminderDenied: !scheduled }));
+      }
     } catch (error) {
       void tell(t('reminder.title'), t('errors.tryAgain', { detail: String(error) }));
     }
-    if (!scheduled) dispatch(settingsChanged({ reminder: 'off' }));
+
+    if (!scheduled) {
+      dispatch(settingsChanged({ reminder: 'off' }));
+    }
   });
   useEffect(() => void syncReminder(), [language, reminder, reminderTime, reminderChosenAt]);
 
@@ -45,6 +52,8 @@ export function useSettingsEffects(): void {
     void tell(t('errors.failed'), t('errors.settingsUnsaved'));
   });
   useEffect(() => {
-    if (unsaved) reportUnsaved();
+    if (unsaved) {
+      reportUnsaved();
+    }
   }, [unsaved]);
 }

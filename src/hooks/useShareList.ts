@@ -1,4 +1,4 @@
-import { shareFile, shareText } from '../platform/files';
+import { shareFile, shareText } from '../platform/shareSheet';
 import { toCsv, toText } from '../sharing/listFormats';
 import { listAccounts } from '../storage/queries/accounts';
 import type { Selection } from '../storage/queries/selections';
@@ -18,9 +18,16 @@ export function useShareList(selection: Selection, title: string): () => void {
 
   async function share(): Promise<void> {
     const accounts = await shown.read((sql) => listAccounts(sql, selection));
-    if (accounts.length === 0) return tell(t('share.title'), t('share.empty'));
+
+    if (accounts.length === 0) {
+      return tell(t('share.title'), t('share.empty'));
+    }
+
     const format = await choose(t('share.title'), FORMATS, (each) => t(`share.${each}`));
-    if (!format) return;
+
+    if (!format) {
+      return;
+    }
 
     const sections = [
       { title, accounts: accounts.filter(({ reason }) => reason !== 'possiblyLeftEarly') },
@@ -30,8 +37,12 @@ export function useShareList(selection: Selection, title: string): () => void {
       },
     ];
     const name = selection.kind.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-    if (format === 'csv') await shareFile(`${name}.csv`, toCsv(sections), 'text/csv');
-    else await shareText(`${name}.txt`, toText(sections));
+
+    if (format === 'csv') {
+      await shareFile(`${name}.csv`, toCsv(sections), 'text/csv');
+    } else {
+      await shareText(`${name}.txt`, toText(sections));
+    }
   }
 
   return () => void run(share);

@@ -1,9 +1,6 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { formatsFor, type Formats } from '../i18n/formats';
-
-export type Texts = { t: TFunction; format: Formats; language: string };
+import { formatsFor, type Formats, type Texts } from '../i18n/formats';
 
 const formats: Record<string, Formats> = {};
 

@@ -1,4 +1,4 @@
-import type { Texts } from '../hooks/useTexts';
+import type { Texts } from './formats';
 import type { Span } from '../storage/queries/accountDetail';
 import type { ListedAccount } from '../storage/queries/accounts';
 
@@ -12,9 +12,15 @@ export function reasonText(
   { reason, at, after, youFollowSince }: ListedAccount,
 ): string | null {
   const { t, format } = texts;
-  if (reason === 'ignored')
+
+  if (reason === 'ignored') {
     return youFollowSince === null ? null : t('rows.youFollow', { date: format.date(youFollowSince) });
-  if (at === null) return t('rows.undated');
+  }
+
+  if (at === null) {
+    return t('rows.undated');
+  }
+
   const span = after === null ? '' : spanText(texts, { after, by: at });
   return t(reason === 'possiblyLeftEarly' ? 'rows.left' : `rows.${reason}`, { date: format.date(at), span });
 }

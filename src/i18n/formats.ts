@@ -5,6 +5,7 @@ import 'dayjs/locale/it';
 import 'dayjs/locale/pl';
 import 'dayjs/locale/pt-br';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
+import type { TFunction } from 'i18next';
 
 dayjs.extend(localizedFormat);
 
@@ -13,6 +14,8 @@ const NO_BREAK_SPACE = '\u00a0';
 export type Formats = {
   number(value: number): string;
 } & Record<'date' | 'day' | 'month' | 'shortMonth' | 'year' | 'clock', (time: number) => string>;
+
+export type Texts = { t: TFunction; format: Formats; language: string };
 
 export function formatsFor(language: string): Formats {
   const numbers = new Intl.NumberFormat(language);

@@ -6,12 +6,12 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { chooseLanguage, type Language } from '../settings/settings';
-import de from './locales/de.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import it from './locales/it.json';
-import pl from './locales/pl.json';
-import ptBR from './locales/pt-BR.json';
+import { de } from './locales/de';
+import { en } from './locales/en';
+import { es } from './locales/es';
+import { it } from './locales/it';
+import { pl } from './locales/pl';
+import { ptBR } from './locales/pt-BR';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

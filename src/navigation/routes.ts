@@ -10,8 +10,11 @@ export function goHome(): void {
 
 /** After a reload in a browser there is nothing to go back to. */
 export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
 }
 
 export function openAccounts(selection: { kind: (typeof FIGURE_KINDS)[number]; position?: number }): void {

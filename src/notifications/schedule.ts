@@ -18,6 +18,7 @@ export function scheduleOf({ reminder, reminderTime, reminderChosenAt }: Setting
   const [hour, minute] = reminderTime.split(':').map(Number);
   const clock = { hour, minute };
   const chosen = dayjs.unix(reminderChosenAt);
+
   switch (reminder) {
     case 'off':
       return null;

@@ -19,7 +19,11 @@ const EXPORT_TYPES = [
 
 async function pick(type: string[], multiple: boolean): Promise<FilePick | null> {
   const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: false, base64: false });
-  if (!assets?.length) return null;
+
+  if (!assets?.length) {
+    return null;
+  }
+
   const files = assets.map(toPickedFile);
   return { files, discard: () => files.forEach((file) => file.discard()) };
 }

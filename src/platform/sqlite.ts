@@ -16,7 +16,10 @@ async function connect(
   try {
     return await openDatabaseAsync(name, { useNewConnection: true });
   } catch (error) {
-    if (retries === 0) throw error;
+    if (retries === 0) {
+      throw error;
+    }
+
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
     return connect(name, retries - 1);
   }
@@ -24,6 +27,7 @@ async function connect(
 
 async function open(name: string, prepare?: () => Promise<void> | undefined): Promise<OpenedDatabase> {
   const connection = await connect(name);
+
   try {
     await prepare?.();
     const db = await openDatabase({

@@ -18,12 +18,19 @@ function listingUrl(): string | null {
 /** A yes is remembered, also one that comes too late, so nobody is ever locked out of their data offline. */
 async function askStore(refresh: boolean): Promise<boolean> {
   const supplied = (await installInfo?.isFromStore(refresh).catch(() => false)) ?? false;
-  if (supplied) await writeFlag('unlocked', true);
+
+  if (supplied) {
+    await writeFlag('unlocked', true);
+  }
+
   return supplied;
 }
 
 async function check(refresh: boolean): Promise<boolean> {
-  if (listingUrl() === null || (await readFlag('unlocked'))) return true;
+  if (listingUrl() === null || (await readFlag('unlocked'))) {
+    return true;
+  }
+
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => resolve(false), refresh ? WAIT_ON_RETRY_MS : WAIT_AT_START_MS);
     askStore(refresh)
@@ -37,6 +44,9 @@ export const storeEntitlement: Entitlement = {
   restore: () => check(true),
   async purchase() {
     const url = listingUrl();
-    if (url) await openInBrowser(url);
+
+    if (url) {
+      await openInBrowser(url);
+    }
   },
 };

@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 
 import { readExport } from '../exports/readExport';
 import type { Database } from '../storage/database';
-import { saveExport } from '../storage/historyStore';
+import { saveExport } from '../importing/save';
 import type { Sha256 } from '../utils/digest';
 import { createPace } from '../utils/pace';
 import { DAY } from '../utils/time';
@@ -20,12 +20,19 @@ export async function fillWithSample(db: Database, sha256: Sha256, now: number):
   const pace = createPace();
 
   for (let made = 0; made < EXPORTS; made++) {
-    for (let week = 0; made > 0 && week < WEEKS_APART; week++) simulation.advance();
+    for (let week = 0; made > 0 && week < WEEKS_APART; week++) {
+      simulation.advance();
+    }
+
     const files = Object.entries(exportFiles(simulation.listing()));
     const encoded = files.map(([path, content]) => [path, new TextEncoder().encode(JSON.stringify(content))]);
     const zip = fileInMemory(exportName(simulation.now), zipSync(Object.fromEntries(encoded), { level: 0 }));
     const { checked, blocker } = await readExport([zip], { sha256, now, pace });
-    if (!checked) throw new Error(`The sample export was refused: ${blocker.kind}`);
+
+    if (!checked) {
+      throw new Error(`The sample export was refused: ${blocker.kind}`);
+    }
+
     await saveExport(db, checked, { exportedAt: simulation.now, allTime: false }, now, pace);
   }
 }

@@ -21,9 +21,11 @@ export function followerEntries(follows: Record<string, number>): object[] {
 export function exportFiles({ followers, following }: Listing): Record<string, unknown> {
   const files: Record<string, unknown> = {};
   const entries = followerEntries(followers);
+
   for (let from = 0; from === 0 || from < entries.length; from += FULL_PART) {
     files[`${LIST_FOLDER}followers_${from / FULL_PART + 1}.json`] = entries.slice(from, from + FULL_PART);
   }
+
   files[`${LIST_FOLDER}following.json`] = {
     relationships_following: newestFirst(following).map(([title, timestamp]) => ({
       title,

@@ -45,44 +45,66 @@ export class Simulation {
     this.chances = chances;
     this.now = start;
     const span = years * 365 * DAY;
-    for (let i = 0; i < people; i++)
+
+    for (let i = 0; i < people; i++) {
       this.join(start - Math.min(1 + this.random(span), 1 + this.random(2 * span)));
+    }
   }
 
   /** Lets a week pass. */
   advance(): void {
     const { leave, join, rename, deactivate, followAgain } = this.chances;
     const thisWeek = (): number => this.now + 1 + this.random(7 * DAY - 1);
+
     for (const person of [...this.people]) {
       if (person.away) {
         person.away = !this.happens(400);
         continue;
       }
+
       const { followers, following } = person.since;
       // Those who have just been followed back leave far more often.
       const justFollowedBack = following !== null && this.now - following < 21 * DAY;
-      if (followers !== null && this.happens(justFollowedBack ? 12 * leave : leave))
+
+      if (followers !== null && this.happens(justFollowedBack ? 12 * leave : leave)) {
         person.since.followers = null;
-      else if (followers === null && this.happens(followAgain))
+      } else if (followers === null && this.happens(followAgain)) {
         person.since.followers = this.freeSecond(thisWeek());
-      if (following !== null && this.happens(leave / 3)) person.since.following = null;
-      if (this.happens(rename)) person.names.push(this.freeName());
+      }
+
+      if (following !== null && this.happens(leave / 3)) {
+        person.since.following = null;
+      }
+
+      if (this.happens(rename)) {
+        person.names.push(this.freeName());
+      }
+
       person.away = this.happens(deactivate);
-      if (followers !== null && this.happens(join)) this.join(thisWeek(), this.now + 7 * DAY);
+
+      if (followers !== null && this.happens(join)) {
+        this.join(thisWeek(), this.now + 7 * DAY);
+      }
     }
+
     this.now += 7 * DAY;
   }
 
   /** With `rangeDays`, the followers are cut as Instagram's date range cuts them. */
   listing(rangeDays: number = Infinity): Listing {
     const listing: Listing = perList(() => ({}));
+
     for (const { names, since, away } of this.people) {
       for (const list of away ? [] : LISTS) {
         const second = since[list];
         const inRange = list === 'following' || this.now - (second ?? 0) <= rangeDays * DAY;
-        if (second !== null && inRange) listing[list][names[names.length - 1]] = second;
+
+        if (second !== null && inRange) {
+          listing[list][names[names.length - 1]] = second;
+        }
       }
     }
+
     return listing;
   }
 
@@ -93,14 +115,22 @@ export class Simulation {
   private freeName(): string {
     const pick = (from: string[] | string): string => from[this.random(from.length)];
     let name = `${pick(WORDS)}${pick('._')}${pick(THINGS)}`;
-    while (this.usedNames.has(name)) name += this.random(10);
+
+    while (this.usedNames.has(name)) {
+      name += this.random(10);
+    }
+
     this.usedNames.add(name);
     return name;
   }
 
   private freeSecond(wanted: number): number {
     let second = wanted;
-    while (this.usedSeconds.has(second)) second--;
+
+    while (this.usedSeconds.has(second)) {
+      second--;
+    }
+
     this.usedSeconds.add(second);
     return second;
   }
@@ -116,7 +146,10 @@ export class Simulation {
         lists.includes(list) ? (list === 'followers' ? at : followedBackAt) : null,
       );
       this.people.push({ names: [this.freeName()], since, away: false });
-      if (this.happens(500)) lists.length = 1;
+
+      if (this.happens(500)) {
+        lists.length = 1;
+      }
     } while (this.happens(this.chances.sharedSecond));
   }
 }

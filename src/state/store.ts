@@ -10,7 +10,7 @@ import {
 
 import type { Settings } from '../settings/settings';
 import type { Database } from '../storage/database';
-import { readSettings, writeSettings } from '../storage/settingsStore';
+import { readSettings, writeSettings } from '../storage/record/settings';
 import { settingsSlice, uiChanged, uiSlice, type AppState } from './slices';
 
 /** Resolves once the stored settings are in the store. Their one copy is the row in SQLite. */

@@ -16,7 +16,10 @@ export async function insertRows(
   columns: Record<string, string | number>,
   rows: readonly SqlValue[][],
 ): Promise<void> {
-  if (rows.length === 0) return;
+  if (rows.length === 0) {
+    return;
+  }
+
   const values = Object.values(columns)
     .join()
     .replace(/\$(\d+)/g, 'value->>$1');

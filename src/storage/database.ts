@@ -1,5 +1,5 @@
 import { createQueue } from '../utils/queue';
-import { migrate } from './migrations';
+import { migrate } from './migrations/migrate';
 
 export type SqlValue = string | number | null;
 
@@ -47,7 +47,11 @@ export async function openDatabase(sql: Sql): Promise<Database> {
     read: (work) => inTurn(() => work(sql)),
     async write(work) {
       const result = await inTurn(() => inTransaction(sql, work));
-      for (const listener of listeners) listener();
+
+      for (const listener of listeners) {
+        listener();
+      }
+
       return result;
     },
     subscribe(listener) {

@@ -25,7 +25,10 @@ export function createPace({ signal, onProgress }: PaceOptions = {}): Pace {
       await new Promise((resolve) => setTimeout(resolve, 0));
       yieldedAtMs = Date.now();
     }
-    if (signal?.aborted) throw new Cancelled();
+
+    if (signal?.aborted) {
+      throw new Cancelled();
+    }
   }
 
   const within = (start: number, width: number): Pace => ({
@@ -56,6 +59,8 @@ export async function inBatches(
 
 export function forEachPaced<T>(items: readonly T[], pace: Pace, work: (item: T) => void): Promise<void> {
   return inBatches(items.length, pace, (from, to) => {
-    for (let i = from; i < to; i++) work(items[i]);
+    for (let i = from; i < to; i++) {
+      work(items[i]);
+    }
   });
 }

@@ -53,7 +53,9 @@ test.each([
   const pick = zipped(ONE, files({ ...STEADY, early: second - 1, late: second, later: second + 1 }, STEADY));
   const { weeks, curve } = analyze([pick], [], { TZ });
   expect([weeks[before].gained, weeks[after].gained]).toEqual([1, 2]);
-  if (endingMonth) expect(curve[endingMonth]).toBe(31);
+  if (endingMonth) {
+    expect(curve[endingMonth]).toBe(31);
+  }
 });
 
 test("a loss falls in its export's week on the local calendar", () => {

@@ -5,10 +5,11 @@ import { dirname, join } from 'node:path';
 import * as fc from 'fast-check';
 
 import { connect, nodeCrypto } from '../../scripts/node/platform';
-import { BackupRefused, seal } from '../../src/backup/container';
+import { seal } from '../../src/backup/container';
+import { BackupRefused } from '../../src/backup/problems';
 import { defaultSettings } from '../../src/settings/settings';
 import { openDatabase } from '../../src/storage/database';
-import { eraseAll } from '../../src/storage/wholeDatabase';
+import { eraseAll } from '../../src/storage/erase';
 import { damaged, flipped, fuzzing } from '../support/damage';
 import { at, FOUR, on, ONE, T, U } from '../support/exports';
 import { add, databaseOf, tempPath } from '../support/history';
@@ -87,11 +88,16 @@ test('a backup cut off or changed anywhere gives the same data or a named proble
   const expected = await open(plain);
   const check = async (bytes) => {
     const result = await open(bytes).catch((error) => error);
-    if (result instanceof Error) expect(result).toBeInstanceOf(BackupRefused);
-    else expect(result).toEqual(expected);
+    if (result instanceof Error) {
+      expect(result).toBeInstanceOf(BackupRefused);
+    } else {
+      expect(result).toEqual(expected);
+    }
   };
   await fc.assert(fc.asyncProperty(damaged(plain), check), fuzzing(2000));
-  for (let place = 0; place <= plain.indexOf('\n'); place++) await check(flipped(plain, place, 3));
+  for (let place = 0; place <= plain.indexOf('\n'); place++) {
+    await check(flipped(plain, place, 3));
+  }
 });
 
 test.each([

@@ -1,6 +1,6 @@
-import { correctSnapshot } from '../../src/storage/historyStore';
+import { correctSnapshot } from '../../src/importing/save';
 import { readOverview } from '../../src/storage/queries/overview';
-import { reviewExport } from '../../src/storage/reviewExport';
+import { reviewExport } from '../../src/importing/review';
 import { createPace } from '../../src/utils/pace';
 import { DAY } from '../../src/utils/time';
 import {

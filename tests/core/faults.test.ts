@@ -5,10 +5,10 @@ import { join } from 'node:path';
 import { connect } from '../../scripts/node/platform';
 import { defaultSettings } from '../../src/settings/settings';
 import { openDatabase } from '../../src/storage/database';
-import { correctSnapshot, deleteSnapshot } from '../../src/storage/historyStore';
-import { NewerDatabase } from '../../src/storage/migrations';
-import { readSnapshots } from '../../src/storage/snapshots';
-import { eraseAll } from '../../src/storage/wholeDatabase';
+import { correctSnapshot, deleteSnapshot } from '../../src/importing/save';
+import { NewerDatabase } from '../../src/storage/migrations/migrate';
+import { readSnapshots } from '../../src/storage/record/snapshots';
+import { eraseAll } from '../../src/storage/erase';
 import { Cancelled, createPace } from '../../src/utils/pace';
 import { at, crowd, FOUR, on, ONE, T } from '../support/exports';
 import { databaseOf, forceAdd, NOW, tempPath } from '../support/history';
@@ -38,7 +38,9 @@ async function after(job) {
 test.each(Object.entries(JOBS))('%s leaves the old state whichever database call fails', async (_, job) => {
   let callsLeft = Infinity;
   const sql = intercepted(connect(), () => {
-    if (callsLeft-- === 0) throw new Error('disk I/O error');
+    if (callsLeft-- === 0) {
+      throw new Error('disk I/O error');
+    }
   });
   const db = await fill(await openDatabase(sql));
   const before = await everything(db);
@@ -51,7 +53,9 @@ test.each(Object.entries(JOBS))('%s leaves the old state whichever database call
       (thrown) => thrown,
     );
     callsLeft = Infinity;
-    if (!error) break;
+    if (!error) {
+      break;
+    }
     expect(error.message).toBe('disk I/O error');
     expect(await everything(db)).toEqual(before);
   }
@@ -76,7 +80,9 @@ test.each(['save', 'save of an older export', 'replay', 'correction'])(
         (thrown) => thrown,
       );
       callsLeft = Infinity;
-      if (!error) break;
+      if (!error) {
+        break;
+      }
       expect(error).toBeInstanceOf(Cancelled);
       expect(await everything(db)).toEqual(before);
     }
@@ -122,7 +128,9 @@ describe('a killed process', () => {
     for (const call of [calls >> 1, calls - 4, 'commit']) {
       const file = copy();
       expect(run(file, job, String(call), input).status).not.toBe(0);
-      if (call === 'commit') expect(readFileSync(file).equals(readFileSync(original))).toBe(false);
+      if (call === 'commit') {
+        expect(readFileSync(file).equals(readFileSync(original))).toBe(false);
+      }
       expect(await everything(await openDatabase(connect(file)))).toEqual(before);
     }
   });

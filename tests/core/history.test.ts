@@ -1,4 +1,4 @@
-import { setIgnored } from '../../src/storage/marks';
+import { setIgnored } from '../../src/storage/record/marks';
 import { readAccount } from '../../src/storage/queries/accountDetail';
 import { readChart } from '../../src/storage/queries/chart';
 import { at, FOUR, on, ONE, T, THREE, TWO, U, V } from '../support/exports';

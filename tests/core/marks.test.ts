@@ -1,7 +1,7 @@
 import { countHour } from '../../src/cleanup/hourlyLimit';
-import { readCleanup, recordDone } from '../../src/storage/cleanupStore';
-import { correctSnapshot, deleteSnapshot } from '../../src/storage/historyStore';
-import { setIgnored } from '../../src/storage/marks';
+import { readCleanup, recordDone } from '../../src/cleanup/queue';
+import { correctSnapshot, deleteSnapshot } from '../../src/importing/save';
+import { setIgnored } from '../../src/storage/record/marks';
 import { readAccount } from '../../src/storage/queries/accountDetail';
 import { readOverview } from '../../src/storage/queries/overview';
 import { createPace } from '../../src/utils/pace';
@@ -41,7 +41,9 @@ test('a mark waits while its account is in no export, and passes to nobody else'
 
 test("Home's count leaves out the ignored, and counts only those who do not follow back", async () => {
   const db = await databaseOf(on(ONE, {}, { star: U, other: T }));
-  for (const name of ['star', 'steady0']) await setIgnored(db, await idOf(db, name), true);
+  for (const name of ['star', 'steady0']) {
+    await setIgnored(db, await idOf(db, name), true);
+  }
   expect(await db.read(readOverview)).toMatchObject({ notFollowingBack: 1, ignored: 1, mutual: 30 });
   expect(await names(db, 'cleanup')).toEqual(['other']);
 });
@@ -51,7 +53,9 @@ test('clean-up counts a double tap once, and refuses the 51st until the first is
   const done = async (name, minute, ms = 0) =>
     recordDone(db, await idOf(db, name), NOW * 1000 + minute * MINUTE_MS + ms);
   expect(await Promise.all([done('star0', 0), done('star0', 0)])).toEqual([true, false]);
-  for (let i = 1; i < 50; i++) expect(await done(`star${i}`, i)).toBe(true);
+  for (let i = 1; i < 50; i++) {
+    expect(await done(`star${i}`, i)).toBe(true);
+  }
   expect([await done('star50', 59), await done('star50', 60), await done('star50', 60, 1)]).toEqual([
     false,
     false,
@@ -68,7 +72,9 @@ test('clean-up counts a double tap once, and refuses the 51st until the first is
 
 test('Done is only intent: an account still followed in the next export returns', async () => {
   const db = await databaseOf(on(ONE, {}, { kept: T, dropped: U }));
-  for (const name of ['kept', 'dropped']) await recordDone(db, await idOf(db, name), NOW * 1000);
+  for (const name of ['kept', 'dropped']) {
+    await recordDone(db, await idOf(db, name), NOW * 1000);
+  }
   expect([await names(db, 'cleanup'), await names(db, 'notFollowingBack')]).toEqual([
     [],
     ['dropped', 'kept'],

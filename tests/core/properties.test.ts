@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { simulateExports } from '../../scripts/node/simulatedYear';
 import { Simulation } from '../../src/sample/simulation';
-import { correctSnapshot, deleteSnapshot, replay } from '../../src/storage/historyStore';
+import { correctSnapshot, deleteSnapshot, replay } from '../../src/importing/save';
 import { createPace } from '../../src/utils/pace';
 import { DAY } from '../../src/utils/time';
 import { fuzzing } from '../support/damage';

@@ -8,7 +8,8 @@ const flatten = (node, path = '') =>
   typeof node === 'string'
     ? [[path.slice(1), node]]
     : Object.entries(node).flatMap(([key, child]) => flatten(child, `${path}.${key}`));
-const textsOf = (language) => flatten(jest.requireActual(`../../src/i18n/locales/${language}.json`));
+const textsOf = (language) =>
+  flatten(jest.requireActual(`../../src/i18n/locales/${language}`)[language.replace('-', '')]);
 const placeholders = (text) => (text.match(/{{.*?}}/g) ?? []).sort();
 
 test.each(LANGUAGES)('%s has every key, plural form and placeholder', (language) => {

@@ -22,8 +22,11 @@ describe.each([
 ])('a %s ZIP gives the right lists or a named problem', (_, file) => {
   async function check(bytes) {
     const { checked, blocker } = await read([{ ...file, bytes }]);
-    if (blocker) expect(codeOf(blocker)).toEqual(expect.any(String));
-    else expect(checked.lists).toEqual((await read([file])).checked.lists);
+    if (blocker) {
+      expect(codeOf(blocker)).toEqual(expect.any(String));
+    } else {
+      expect(checked.lists).toEqual((await read([file])).checked.lists);
+    }
   }
 
   test('when cut off or changed anywhere', () =>
@@ -31,7 +34,9 @@ describe.each([
 
   test('with each byte of its directory changed', async () => {
     for (let at = file.bytes.indexOf('PK\x01\x02'); at < file.bytes.length; at++) {
-      for (const mask of [1, 0x20, 0xff]) await check(flipped(file.bytes, at, mask));
+      for (const mask of [1, 0x20, 0xff]) {
+        await check(flipped(file.bytes, at, mask));
+      }
     }
   });
 });

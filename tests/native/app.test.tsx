@@ -48,7 +48,9 @@ async function importExport([file]) {
 }
 
 async function chooseTime(hour, minute) {
-  if (!IOS) await tap(/^Time: /);
+  if (!IOS) {
+    await tap(/^Time: /);
+  }
   const [picker] = (IOS ? DateTimePicker : DateTimePickerAndroid.open).mock.lastCall;
   await act(() => picker.onValueChange({}, new Date(2026, 4, 31, hour, minute)));
 }
@@ -61,7 +63,9 @@ async function chooseReminder(frequency) {
 test("an import deletes the picker's copy, and never the user's file", async () => {
   const [file] = zipped(ONE, SMALL_FILES);
   await launch();
-  if (!IOS) phone.unseekable.add(`content://Download/${file.name}`);
+  if (!IOS) {
+    phone.unseekable.add(`content://Download/${file.name}`);
+  }
   await importExport([file]);
   phone.unseekable.clear();
 

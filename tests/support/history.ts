@@ -7,7 +7,7 @@ import { connect, sha256 } from '../../scripts/node/platform';
 import { reportAccount, reportHistory } from '../../scripts/node/report';
 import { readExport } from '../../src/exports/readExport';
 import { openDatabase } from '../../src/storage/database';
-import { saveExport } from '../../src/storage/historyStore';
+import { saveExport } from '../../src/importing/save';
 import { listAccounts } from '../../src/storage/queries/accounts';
 import { createPace } from '../../src/utils/pace';
 import { at, picked } from './exports';
@@ -25,7 +25,9 @@ export async function forceAdd(db, pick, allTime = false, pace = createPace()) {
 
 export async function databaseOf(...picks) {
   const db = await openDatabase(connect());
-  for (const pick of picks) await forceAdd(db, pick);
+  for (const pick of picks) {
+    await forceAdd(db, pick);
+  }
   return db;
 }
 

@@ -4,8 +4,8 @@ import { importPick } from '../../scripts/node/importPick';
 import { openBackup } from '../../src/backup/backup';
 import { readSealed } from '../../src/backup/container';
 import { openDatabase } from '../../src/storage/database';
-import { deleteSnapshot } from '../../src/storage/historyStore';
-import { restoreAll } from '../../src/storage/wholeDatabase';
+import { deleteSnapshot } from '../../src/importing/save';
+import { restoreAll } from '../../src/backup/restore';
 import { createPace } from '../../src/utils/pace';
 import { intercepted } from './intercepted';
 
@@ -14,9 +14,12 @@ const connection = connect(file);
 let calls = 0;
 const sql = intercepted(connection, async (statement) => {
   // A tiny cache makes SQLite write to the file long before the commit.
-  if (statement.startsWith('BEGIN')) await connection.exec('PRAGMA cache_size = 1');
-  if (++calls === Number(fatalCall) || (fatalCall === 'commit' && statement === 'COMMIT'))
+  if (statement.startsWith('BEGIN')) {
+    await connection.exec('PRAGMA cache_size = 1');
+  }
+  if (++calls === Number(fatalCall) || (fatalCall === 'commit' && statement === 'COMMIT')) {
     process.kill(process.pid, 'SIGKILL');
+  }
 });
 
 const pace = createPace();

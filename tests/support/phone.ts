@@ -26,7 +26,9 @@ globalThis.phone = mockPhone;
 
 beforeEach(async () => {
   mockPhone.root = mockFs.mkdtempSync(mockPath.join(tmpdir(), 'follower-phone-'));
-  for (const folder of ['cache', 'tmp', 'Download']) mockFs.mkdirSync(mockPath.join(mockPhone.root, folder));
+  for (const folder of ['cache', 'tmp', 'Download']) {
+    mockFs.mkdirSync(mockPath.join(mockPhone.root, folder));
+  }
   mockPhone.scheduled.clear();
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
   jest.clearAllMocks();
@@ -122,7 +124,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   function Modal({ visible, onDismiss, children }) {
     const shown = useRef(false);
     useEffect(() => {
-      if (shown.current && !visible) onDismiss?.();
+      if (shown.current && !visible) {
+        onDismiss?.();
+      }
       shown.current = visible;
     });
     return visible ? children : null;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useTexts, type Texts } from '../../hooks/useTexts';
+import { useTexts } from '../../hooks/useTexts';
+import type { Texts } from '../../i18n/formats';
 import { spanText } from '../../i18n/accountNotes';
 import type { AccountDetail, Stint } from '../../storage/queries/accountDetail';
 import { Icon, type IconName } from '../Icon';
@@ -20,7 +21,11 @@ function stintMoments(texts: Texts, stint: Stint, next: Stint | undefined): Mome
     title: t(`timeline.${list}Began`),
     note: arrivalUnclear ? `${when} · ${t('rows.newOrRenamed')}` : when,
   };
-  if (!end) return [began];
+
+  if (!end) {
+    return [began];
+  }
+
   const title = t(end.unclear ? 'timeline.unclear' : `timeline.${list}Ended`);
   // One export can show both an end and the next follow, and the end came first.
   const at = Math.min(end.by, (next?.since ?? Infinity) - 1);

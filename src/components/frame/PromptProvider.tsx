@@ -30,8 +30,11 @@ export function PromptProvider({ children }: PromptProviderProps): ReactNode {
   function answer(index: number | null): void {
     choice.current = index;
     setVisible(false);
+
     // iOS cannot present the share sheet or another prompt until this one has gone.
-    if (Platform.OS !== 'ios') open?.resolve(index);
+    if (Platform.OS !== 'ios') {
+      open?.resolve(index);
+    }
   }
 
   return (

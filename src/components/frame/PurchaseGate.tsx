@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useTexts } from '../../hooks/useTexts';
 import type { Entitlement } from '../../purchase/entitlement';
 import { Button } from '../Button';
-import { FullStop } from './FullStop';
+import { BlockingScreen } from './BlockingScreen';
 
 type PurchaseGateProps = { entitlement: Entitlement; children: ReactNode };
 
@@ -20,11 +20,14 @@ export function PurchaseGate({ entitlement, children }: PurchaseGateProps): Reac
     setUnlocked(await entitlement.restore().finally(() => setAsking(false)));
   }
 
-  if (unlocked !== false) return unlocked && children;
+  if (unlocked !== false) {
+    return unlocked && children;
+  }
+
   return (
-    <FullStop icon="lock-closed-outline" title={t('locked.title')} body={t('locked.body')}>
+    <BlockingScreen icon="lock-closed-outline" title={t('locked.title')} body={t('locked.body')}>
       <Button label={t('common.tryAgain')} disabled={asking} onPress={() => run(askAgain)} />
       <Button label={t('locked.openStore')} look="secondary" onPress={() => run(entitlement.purchase)} />
-    </FullStop>
+    </BlockingScreen>
   );
 }

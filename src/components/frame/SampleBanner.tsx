@@ -12,7 +12,10 @@ import { Button } from '../Button';
 export function SampleBanner(): ReactNode {
   const { t } = useTexts();
   const { isSample, leaveSample } = useData();
-  if (!isSample) return null;
+
+  if (!isSample) {
+    return null;
+  }
 
   function leave(): void {
     goHome();

@@ -5,15 +5,15 @@ import { Provider } from 'react-redux';
 
 import { useTexts } from '../../hooks/useTexts';
 import { i18n } from '../../i18n';
-import { clearCachedFiles } from '../../platform/files';
+import { clearCachedFiles } from '../../platform/cache';
 import { openOwnDatabase } from '../../platform/sqlite';
 import type { AppState } from '../../state/slices';
 import { createStore } from '../../state/store';
 import type { Database } from '../../storage/database';
-import { NewerDatabase } from '../../storage/migrations';
+import { NewerDatabase } from '../../storage/migrations/migrate';
 import { FONT_FILES } from '../../theme/type';
 import { Button } from '../Button';
-import { FullStop } from './FullStop';
+import { BlockingScreen } from './BlockingScreen';
 
 type StartupProps = { children: (db: Database) => ReactNode };
 type Started = { db: Database; store: Store<AppState> };
@@ -33,15 +33,23 @@ export function Startup({ children }: StartupProps): ReactNode {
   const { t } = useTexts();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   useEffect(() => {
-    if (!outcome) start().then(setOutcome, (error: unknown) => setOutcome({ error }));
+    if (!outcome) {
+      start().then(setOutcome, (error: unknown) => setOutcome({ error }));
+    }
   }, [outcome]);
 
-  if (!outcome) return null;
-  if ('db' in outcome) return <Provider store={outcome.store}>{children(outcome.db)}</Provider>;
+  if (!outcome) {
+    return null;
+  }
+
+  if ('db' in outcome) {
+    return <Provider store={outcome.store}>{children(outcome.db)}</Provider>;
+  }
+
   const cause = outcome.error instanceof NewerDatabase ? 'newer' : 'closed';
   return (
-    <FullStop icon="server-outline" title={t(`startup.${cause}`)} body={t(`startup.${cause}Body`)}>
+    <BlockingScreen icon="server-outline" title={t(`startup.${cause}`)} body={t(`startup.${cause}Body`)}>
       <Button label={t('common.tryAgain')} onPress={() => setOutcome(null)} />
-    </FullStop>
+    </BlockingScreen>
   );
 }

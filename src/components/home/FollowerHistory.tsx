@@ -24,7 +24,10 @@ export function FollowerHistory({ complete }: FollowerHistoryProps): ReactNode {
   const points = useQuery(
     useCallback((sql: Sql) => readChart(sql, CHART_RANGES[range], nowInSeconds()), [range]),
   );
-  if (!points?.length) return null;
+
+  if (!points?.length) {
+    return null;
+  }
 
   return (
     <Section title={t('chart.title')}>

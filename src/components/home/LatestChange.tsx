@@ -19,7 +19,10 @@ const KINDS = [
 
 export function LatestChange({ overview: { change, latest } }: LatestChangeProps): ReactNode {
   const { t, format } = useTexts();
-  if (!change) return <Callout body={t('secondExport.home')} />;
+
+  if (!change) {
+    return <Callout body={t('secondExport.home')} />;
+  }
 
   const { position } = latest;
   const figures = KINDS.map(({ kind, sign, color }): Figure => ({

@@ -9,7 +9,7 @@ import { useJob } from '../../hooks/useJob';
 import { useOpenExport } from '../../hooks/useOpenExport';
 import { useQuery } from '../../hooks/useQuery';
 import { useTexts } from '../../hooks/useTexts';
-import { hasMarks } from '../../storage/marks';
+import { hasMarks } from '../../storage/record/marks';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

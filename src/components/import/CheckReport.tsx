@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Callout } from '../Callout';
 import { PushedScreen } from '../PushedScreen';
 import { SwitchRow } from '../SwitchRow';
-import { Working } from '../Working';
+import { ProgressPanel } from '../ProgressPanel';
 import { ExportDateField } from './ExportDateField';
 import { ExportSummary } from './ExportSummary';
 import { ExportWarnings } from './ExportWarnings';
@@ -27,7 +27,7 @@ export function CheckReport({ checked, contents, onPickAnother }: CheckReportPro
     const saving = job.progress !== null;
     return (
       <PushedScreen title={t('import.title')}>
-        <Working
+        <ProgressPanel
           title={t(saving ? 'import.saving' : 'import.reading')}
           progress={job.progress ?? 1}
           onCancel={saving ? job.cancel : goBack}

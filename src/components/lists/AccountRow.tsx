@@ -9,7 +9,7 @@ import { palette } from '../../theme/palette';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Initial } from '../Initial';
+import { LetterAvatar } from '../LetterAvatar';
 import { Tappable } from '../Tappable';
 
 type AccountRowProps = ComponentProps<typeof Tappable> & { account: ListedAccount; mayOpen?: () => boolean };
@@ -31,7 +31,7 @@ export function AccountRow({ account, mayOpen, ...props }: AccountRowProps): Rea
       onPress={() => mayOpen?.() !== false && router.navigate(`/account/${id}`)}
       style={[shared.line, shared.inset, styles.row]}
     >
-      <Initial name={name} />
+      <LetterAvatar name={name} />
       <View style={shared.fill}>
         <AppText kind="row">{name}</AppText>
         {notes.filter(Boolean).map((note) => (

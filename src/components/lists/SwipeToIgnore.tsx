@@ -5,7 +5,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { useAction } from '../../hooks/useAction';
 import { useData } from '../../hooks/useData';
 import { useTexts } from '../../hooks/useTexts';
-import { setIgnored } from '../../storage/marks';
+import { setIgnored } from '../../storage/record/marks';
 import type { ListedAccount } from '../../storage/queries/accounts';
 import { palette } from '../../theme/palette';
 import { shared } from '../../theme/shared';

@@ -50,7 +50,10 @@ export async function readAccount(sql: Sql, id: number, windowDays: number): Pro
     'SELECT name, deleted, (SELECT max(ignored) FROM marks WHERE account_id = a.id) AS ignored FROM accounts a WHERE id = ?',
     [id],
   );
-  if (!account) return null;
+
+  if (!account) {
+    return null;
+  }
 
   const follows = await sql.all<FollowRow>(
     `SELECT list, since, arrival, unclear, ${dateOf('f.first_seen')} AS firstSeenAt,

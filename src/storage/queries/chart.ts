@@ -15,7 +15,11 @@ const EVEN_STEPS = 120;
 /** The follower curve over the last `rangeDays`, sampled evenly and at each export. */
 export async function readChart(sql: Sql, rangeDays: number, now: number): Promise<ChartPoint[]> {
   const timeline = await readTimeline(sql);
-  if (!timeline) return [];
+
+  if (!timeline) {
+    return [];
+  }
+
   const exportTimes = timeline.exports.map((each) => each.at);
   const end = Math.max(now, ...exportTimes);
   const start = Math.max(Math.min(timeline.firstFollowerAt, end - 7 * DAY), end - rangeDays * DAY);

@@ -1,6 +1,6 @@
 import type { JudgedSnapshot } from '../../history/types';
 import type { Sql } from '../database';
-import { readLatestSnapshots } from '../snapshots';
+import { readLatestSnapshots } from '../record/snapshots';
 import { countAccounts } from './accounts';
 import { FOLLOWS_ME, I_FOLLOW, IS_IGNORED } from './selections';
 
@@ -20,7 +20,10 @@ export type Overview = {
 
 export async function readOverview(sql: Sql): Promise<Overview | null> {
   const [latest, previous] = await readLatestSnapshots(sql);
-  if (!latest) return null;
+
+  if (!latest) {
+    return null;
+  }
 
   const [{ following, mutual, ignored }] = await sql.all<Record<'following' | 'mutual' | 'ignored', number>>(`
     WITH followed AS MATERIALIZED (SELECT ${FOLLOWS_ME} AS back, ${IS_IGNORED} AS hidden FROM ${I_FOLLOW})
@@ -34,10 +37,13 @@ export async function readOverview(sql: Sql): Promise<Overview | null> {
     unclear: 0,
     leftEarlier: 0,
   };
+
   if (change) {
-    for (const kind of CHANGE_KINDS)
+    for (const kind of CHANGE_KINDS) {
       change[kind] = await countAccounts(sql, { kind, position: latest.position });
+    }
   }
+
   return {
     latest,
     followers: latest.standingFollowers,

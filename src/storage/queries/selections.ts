@@ -128,6 +128,10 @@ function rowsOf(selection: Selection, byAccount: boolean): string {
 export function selectionSql(selection: Selection, byAccount: boolean = false): SelectionSql {
   const rows = rowsOf(selection, byAccount);
   const large = selection.kind === 'followers' || selection.kind === 'gainedIn';
-  if (selection.kind === 'cleanup') return { rows, large, order: 'rank, id' };
+
+  if (selection.kind === 'cleanup') {
+    return { rows, large, order: 'rank, id' };
+  }
+
   return { rows, large, order: large ? 'rank DESC' : 'reason, rank DESC, id' };
 }

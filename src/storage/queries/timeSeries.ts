@@ -17,7 +17,11 @@ export async function readTimeline(sql: Sql): Promise<Timeline | null> {
   const exports = await sql.all<ExportEnds>(
     `SELECT exported_at AS at, (${ends}) AS ended, (${ends} AND unclear = 0) AS lost FROM snapshots ORDER BY position`,
   );
-  if (exports.length === 0) return null;
+
+  if (exports.length === 0) {
+    return null;
+  }
+
   const [{ first }] = await sql.all<{ first: number | null }>(
     'SELECT min(begins_at) AS first FROM follows WHERE list = 0',
   );
@@ -34,7 +38,11 @@ async function countBegun(sql: Sql, periods: Period[], condition: string): Promi
 /** Newest first, from the latest export back to the first follower. */
 export async function readTrend(sql: Sql, unit: PeriodUnit): Promise<TrendRow[]> {
   const timeline = await readTimeline(sql);
-  if (!timeline) return [];
+
+  if (!timeline) {
+    return [];
+  }
+
   const { exports, firstFollowerAt } = timeline;
   const periods = periodsBetween(unit, firstFollowerAt, exports[exports.length - 1].at);
   const gained = await countBegun(sql, periods, HAS_OWN_START);
@@ -42,7 +50,11 @@ export async function readTrend(sql: Sql, unit: PeriodUnit): Promise<TrendRow[]>
   let next = 0;
   const rows = periods.map(({ start, end }, i) => {
     let lost = 0;
-    while (next < exports.length && exports[next].at < end) lost += exports[next++].lost;
+
+    while (next < exports.length && exports[next].at < end) {
+      lost += exports[next++].lost;
+    }
+
     return { start, end, lost: next === 0 ? null : lost, gained: gained[i] };
   });
   return rows.reverse();
@@ -56,7 +68,11 @@ export async function readCurve(sql: Sql, { exports }: Timeline, times: number[]
   let next = 0;
   return times.map((time, i) => {
     count += begun[i];
-    while (next < exports.length && exports[next].at <= time) count -= exports[next++].ended;
+
+    while (next < exports.length && exports[next].at <= time) {
+      count -= exports[next++].ended;
+    }
+
     return count;
   });
 }

@@ -1,0 +1,7 @@
+import common from './common.json';
+import gettingExport from './gettingExport.json';
+import history from './history.json';
+import importing from './importing.json';
+import tools from './tools.json';
+
+export const it = { ...common, ...gettingExport, ...history, ...importing, ...tools };
