@@ -18,6 +18,8 @@ export type Database = {
   /** One transaction. Subscribers hear of it once it is committed. */
   write<T>(work: Work<T>): Promise<T>;
   subscribe(listener: () => void): () => void;
+  /** Counts the commits since the database was opened. */
+  revision(): number;
 };
 
 async function inTransaction<T>(sql: Sql, work: Work<T>): Promise<T> {
@@ -43,10 +45,12 @@ export async function openDatabase(sql: Sql): Promise<Database> {
 
   const inTurn = createQueue();
   const listeners = new Set<() => void>();
+  let revision = 0;
   return {
     read: (work) => inTurn(() => work(sql)),
     async write(work) {
       const result = await inTurn(() => inTransaction(sql, work));
+      revision++;
 
       for (const listener of listeners) {
         listener();
@@ -58,5 +62,6 @@ export async function openDatabase(sql: Sql): Promise<Database> {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    revision: () => revision,
   };
 }
