@@ -17,21 +17,21 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
   return (
-    <AppColumn>
-      <Startup>
-        {(db) => (
-          <CrashScreenBoundary>
-            <PromptProvider>
+    <PromptProvider>
+      <AppColumn>
+        <Startup>
+          {(db) => (
+            <CrashScreenBoundary>
               <PurchaseGate entitlement={storeEntitlement}>
                 <DataProvider own={db}>
                   <SampleBanner />
                   <Screens />
                 </DataProvider>
               </PurchaseGate>
-            </PromptProvider>
-          </CrashScreenBoundary>
-        )}
-      </Startup>
-    </AppColumn>
+            </CrashScreenBoundary>
+          )}
+        </Startup>
+      </AppColumn>
+    </PromptProvider>
   );
 }

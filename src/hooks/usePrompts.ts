@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 
 import { useTexts } from './useTexts';
 
@@ -10,6 +10,8 @@ export type Prompt = {
   message?: string;
   options: Option[];
   dismiss: string;
+  /** It belongs to no screen, and stays when the route changes. */
+  appWide?: boolean;
 };
 
 /** Shows a prompt, and resolves to the index of the chosen option, or null. */
@@ -23,21 +25,38 @@ type Prompts = {
   choose<T>(title: string, values: readonly T[], label: (value: T) => string, current?: T): Promise<T | null>;
 };
 
-export function usePrompts(): Prompts {
-  const ask = useContext(PromptContext);
+export function usePrompts({ appWide }: Pick<Prompt, 'appWide'> = {}): Prompts {
+  const show = useContext(PromptContext);
   const { t } = useTexts();
-  return useMemo(
-    () => ({
-      tell: async (title, message) =>
-        void (await ask({ look: 'dialog', title, message, options: [], dismiss: t('common.ok') })),
-      confirm: async (title, message, action) =>
-        (await ask({ look: 'dialog', title, message, options: [action], dismiss: t('common.cancel') })) === 0,
+  const gone = useRef(false);
+
+  useEffect(() => {
+    gone.current = false;
+    return () => {
+      gone.current = true;
+    };
+  }, []);
+
+  return useMemo(() => {
+    /** A screen that was left may still report a failure, but asks nothing more. */
+    async function ask(question: Omit<Prompt, 'dismiss'>): Promise<number | null> {
+      return gone.current ? null : show({ ...question, dismiss: t('common.cancel'), appWide });
+    }
+
+    return {
+      async tell(title, message) {
+        await show({ look: 'dialog', title, message, options: [], dismiss: t('common.ok'), appWide });
+      },
+
+      async confirm(title, message, action) {
+        return (await ask({ look: 'dialog', title, message, options: [action] })) !== null;
+      },
+
       async choose(title, values, label, current) {
         const options = values.map((value) => ({ label: label(value), selected: value === current }));
-        const index = await ask({ look: 'sheet', title, options, dismiss: t('common.cancel') });
+        const index = await ask({ look: 'sheet', title, options });
         return index === null ? null : values[index];
       },
-    }),
-    [ask, t],
-  );
+    };
+  }, [appWide, show, t]);
 }

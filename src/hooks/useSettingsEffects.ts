@@ -14,7 +14,7 @@ const inTurn = createQueue();
 /** Makes the language and the scheduled reminder follow the settings, however those were changed. */
 export function useSettingsEffects(): void {
   const dispatch = useDispatch();
-  const { tell } = usePrompts();
+  const { tell } = usePrompts({ appWide: true });
   const settings = useAppState((state) => state.settings);
   const unsaved = useAppState((state) => state.ui.settingsUnsaved);
   const { language, reminder, reminderTime, reminderChosenAt } = settings;

@@ -1,56 +1,51 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { usePathname } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { PromptContext, type Prompt } from '../../hooks/usePrompts';
-import { createQueue } from '../../utils/queue';
+import { shared } from '../../theme/shared';
 import { PromptCard } from './PromptCard';
+import { PromptLayer } from './PromptLayer';
 
 type PromptProviderProps = { children: ReactNode };
-type Open = { prompt: Prompt; resolve: (choice: number | null) => void };
+type Pending = { prompt: Prompt; resolve: (choice: number | null) => void };
 
 /** The app's dialogs and sheets, one at a time. `Alert` does nothing in a browser. */
 export function PromptProvider({ children }: PromptProviderProps): ReactNode {
-  const [inTurn] = useState(createQueue);
-  const [open, setOpen] = useState<Open | null>(null);
-  const [visible, setVisible] = useState(false);
-  const choice = useRef<number | null>(null);
+  const pathname = usePathname();
+  const [queue, setQueue] = useState<Pending[]>([]);
+  const open = queue.at(0);
 
-  const ask = useCallback(
+  const show = useCallback(
     (prompt: Prompt) =>
-      inTurn(
-        () =>
-          new Promise<number | null>((resolve) => {
-            setOpen({ prompt, resolve });
-            setVisible(true);
-          }),
-      ),
-    [inTurn],
+      new Promise<number | null>((resolve) => setQueue((earlier) => [...earlier, { prompt, resolve }])),
+    [],
   );
 
-  function answer(index: number | null): void {
-    choice.current = index;
-    setVisible(false);
-
-    // iOS cannot present the share sheet or another prompt until this one has gone.
-    if (Platform.OS !== 'ios') {
-      open?.resolve(index);
-    }
+  function answer(pending: Pending, choice: number | null): void {
+    setQueue((all) => all.filter((each) => each !== pending));
+    pending.resolve(choice);
   }
 
+  const cancelScreenPrompts = useEffectEvent(() => {
+    for (const pending of queue.filter(({ prompt }) => !prompt.appWide)) {
+      answer(pending, null);
+    }
+  });
+  useEffect(() => () => cancelScreenPrompts(), [pathname]);
+
   return (
-    <PromptContext value={ask}>
-      {children}
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        visible={visible}
-        aria-label={open?.prompt.title}
-        onRequestClose={() => answer(null)}
-        onDismiss={Platform.OS === 'ios' ? () => open?.resolve(choice.current) : undefined}
-      >
-        {open && <PromptCard prompt={open.prompt} onAnswer={answer} />}
-      </Modal>
+    <PromptContext value={show}>
+      <View style={shared.fill}>
+        <View aria-hidden={Boolean(open)} collapsable={false} style={shared.fill}>
+          {children}
+        </View>
+        {open && (
+          <PromptLayer title={open.prompt.title} onCancel={() => answer(open, null)}>
+            <PromptCard prompt={open.prompt} onAnswer={(choice) => answer(open, choice)} />
+          </PromptLayer>
+        )}
+      </View>
     </PromptContext>
   );
 }

@@ -1,0 +1,3 @@
+import type { ReactNode } from 'react';
+
+export type PromptLayerProps = { title: string; onCancel: () => void; children: ReactNode };
