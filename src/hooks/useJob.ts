@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { createPace, type Pace } from '../utils/pace';
 import { useAction } from './useAction';
+import { useScreenAwake } from './useScreenAwake';
 
 export type Job = {
   /** From 0 to 1, or null while nothing runs. */
@@ -10,7 +11,10 @@ export type Job = {
   cancel(): void;
 };
 
-/** A long action with progress. Leaving the screen cancels it. */
+/** Each step draws the screen again. */
+const PROGRESS_STEPS = 50;
+
+/** A long action with progress. It keeps the screen awake, and leaving the screen cancels it. */
 export function useJob(): Job {
   const run = useAction();
   const [progress, setProgress] = useState<number | null>(null);
@@ -19,17 +23,21 @@ export function useJob(): Job {
   const cancel = useCallback(() => {
     controller.current?.abort();
   }, []);
+
   useEffect(() => cancel, [cancel]);
+  useScreenAwake(progress !== null);
 
   const start = useCallback<Job['start']>(
     (work) =>
       run(async () => {
         controller.current = new AbortController();
+        const pace = createPace({
+          signal: controller.current.signal,
+          onProgress: (done) => setProgress(Math.floor(done * PROGRESS_STEPS) / PROGRESS_STEPS),
+        });
+
         setProgress(0);
-        const onProgress = (done: number): void => setProgress(Math.floor(done * 50) / 50);
-        await work(createPace({ signal: controller.current.signal, onProgress })).finally(() =>
-          setProgress(null),
-        );
+        await work(pace).finally(() => setProgress(null));
       }),
     [run],
   );
