@@ -1,25 +1,16 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { useTexts } from '../hooks/useTexts';
-import { AppText } from './AppText';
-import { Section } from './Section';
-import { Steps } from './Steps';
+import { shared } from '../theme/shared';
+import { EXPORT_STEPS, StepCard } from './request/StepCard';
 
-const STEPS = ['request', 'contents', 'range', 'format', 'download'] as const;
-/** The settings whose defaults are wrong for this app. */
-const STRESSED: readonly string[] = ['contents', 'range', 'format'];
-
+/** The way from the request to the answer, as picture cards. */
 export function ExportSteps(): ReactNode {
-  const { t } = useTexts();
-  const steps = STEPS.map((step, index) => ({
-    mark: <AppText kind="chip">{index + 1}</AppText>,
-    title: t(`steps.${step}.title`),
-    note: t(`steps.${step}.note`),
-    stressed: STRESSED.includes(step),
-  }));
   return (
-    <Section title={t('steps.title')}>
-      <Steps steps={steps} />
-    </Section>
+    <View style={shared.stack}>
+      {EXPORT_STEPS.map((step) => (
+        <StepCard key={step} step={step} />
+      ))}
+    </View>
   );
 }
