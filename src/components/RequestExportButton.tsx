@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
 
 import { useOutsideLinks } from '../hooks/useOutsideLinks';
 import { useTexts } from '../hooks/useTexts';
@@ -13,27 +12,14 @@ type RequestExportButtonProps = { look?: 'primary' | 'secondary' };
 export function RequestExportButton({ look = 'primary' }: RequestExportButtonProps): ReactNode {
   const { t } = useTexts();
   const { requestExport } = useOutsideLinks();
-  const [sheet, setSheet] = useState<'closed' | 'open' | 'accepted'>('closed');
+  const [sheetShown, setSheetShown] = useState(false);
 
-  const closeSheet = useCallback(() => setSheet('closed'), []);
-  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
+  // The sheet would stay over another screen that comes to the front.
+  useFocusEffect(useCallback(() => () => setSheetShown(false), []));
 
   function handleOpenPage(): void {
-    // iOS cannot present "Needs internet" until the sheet has gone.
-    if (Platform.OS === 'ios') {
-      setSheet('accepted');
-      return;
-    }
-
-    closeSheet();
+    setSheetShown(false);
     requestExport();
-  }
-
-  function handleSheetGone(): void {
-    if (sheet === 'accepted') {
-      closeSheet();
-      requestExport();
-    }
   }
 
   return (
@@ -42,20 +28,10 @@ export function RequestExportButton({ look = 'primary' }: RequestExportButtonPro
         label={t('common.requestExport')}
         icon="open-outline"
         look={look}
-        onPress={() => setSheet('open')}
+        onPress={() => setSheetShown(true)}
       />
 
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        visible={sheet === 'open'}
-        aria-label={t('request.title')}
-        onRequestClose={closeSheet}
-        onDismiss={handleSheetGone}
-      >
-        <RequestSheet onOpenPage={handleOpenPage} onCancel={closeSheet} />
-      </Modal>
+      {sheetShown && <RequestSheet onOpenPage={handleOpenPage} onCancel={() => setSheetShown(false)} />}
     </>
   );
 }

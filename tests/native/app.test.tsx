@@ -3,17 +3,15 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { openSettings, openURL } from 'expo-linking';
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { connect } from '../../scripts/node/platform';
-import { installInfo } from '../../src/platform/installInfo';
 import { at, exported, ONE, SMALL_FILES, T, U, V, zipped } from '../support/exports';
 
 const { phone } = globalThis;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTexts } from '../../hooks/useTexts';
@@ -17,28 +17,36 @@ export function RequestSheet({ onOpenPage, onCancel }: RequestSheetProps): React
   const { top, bottom } = useSafeAreaInsets();
 
   return (
-    <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('request.title')}
+      onRequestClose={onCancel}
+    >
+      <View style={[styles.backdrop, { paddingTop: top + 24 }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
 
-      <View style={[styles.sheet, { paddingBottom: bottom }]}>
-        <View style={styles.handle} />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View style={styles.handle} />
 
-        <ScrollView tabIndex={0} contentContainerStyle={[shared.inset, shared.stack]}>
-          <AppText kind="header" role="heading" centred>
-            {t('request.title')}
-          </AppText>
-          <AppText kind="note" centred>
-            {t('request.way')}
-          </AppText>
-          <ExportSettings />
-        </ScrollView>
+          <ScrollView tabIndex={0} contentContainerStyle={[shared.inset, shared.stack]}>
+            <AppText kind="header" role="heading" centred>
+              {t('request.title')}
+            </AppText>
+            <AppText kind="note" centred>
+              {t('request.way')}
+            </AppText>
+            <ExportSettings />
+          </ScrollView>
 
-        <View style={[shared.inset, shared.stack, styles.buttons]}>
-          <Button label={t('request.openPage')} icon="open-outline" onPress={onOpenPage} />
-          <Button label={t('common.cancel')} look="secondary" onPress={onCancel} />
+          <View style={[shared.inset, shared.stack, styles.buttons]}>
+            <Button label={t('request.openPage')} icon="open-outline" onPress={onOpenPage} />
+            <Button label={t('common.cancel')} look="secondary" onPress={onCancel} />
+          </View>
         </View>
       </View>
-    </View>
+    </Modal>
   );
 }
 
