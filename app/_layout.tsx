@@ -9,6 +9,7 @@ import { PurchaseGate } from '../src/components/frame/PurchaseGate';
 import { SampleBanner } from '../src/components/frame/SampleBanner';
 import { Screens } from '../src/components/frame/Screens';
 import { Startup } from '../src/components/frame/Startup';
+import { UndoProvider } from '../src/components/frame/UndoProvider';
 import { storeEntitlement } from '../src/purchase/storeEntitlement';
 
 void preventAutoHideAsync();
@@ -25,7 +26,9 @@ export default function RootLayout(): ReactNode {
               <PurchaseGate entitlement={storeEntitlement}>
                 <DataProvider own={db}>
                   <SampleBanner />
-                  <Screens />
+                  <UndoProvider>
+                    <Screens />
+                  </UndoProvider>
                 </DataProvider>
               </PurchaseGate>
             </CrashScreenBoundary>

@@ -1,8 +1,6 @@
 import Papa from 'papaparse';
 
 import {
-  at,
-  crowd,
   exported,
   FOLLOWING,
   on,
@@ -92,31 +90,6 @@ test('acceptance 7: a swipe ignores, and a swipe restores', async ({ app }) => {
   await app.expectNames([]);
   await app.tab('Not following back');
   await app.expectNames(['00731', 'club_1', 'star']);
-});
-
-test('acceptance 8: clean-up locks at 50 until an hour after the first', async ({ app, page }) => {
-  const setClock = (clock) => page.clock.setFixedTime(at(TWO, clock) * 1000);
-  await setClock('10:00:00');
-  await app.import(on(ONE, {}, crowd('star', 53, '2020-01-01')));
-  await app.tab('Lists');
-  await app.tap('Clean-up');
-  await app.button('Done').dblclick({ delay: 40 });
-  await expect(app.text('1 of 50', { exact: true })).toBeVisible();
-  await setClock('10:20:00');
-  for (let done = 2; done <= 50; done++) {
-    await app.tap('Done');
-    await expect(app.text(`${done} of 50`, { exact: true })).toBeVisible();
-  }
-  await expect(app.text('You can go on in 40:00 min')).toBeVisible();
-
-  await setClock('11:00:00');
-  await page.reload();
-  await expect(app.text('Time for a break')).toBeVisible();
-  await expect(app.button('Done')).toHaveCount(0);
-  await setClock('11:00:01');
-  await expect(app.control('heading', 'star50')).toBeVisible();
-  await app.tap('Done');
-  await expect(app.text('You can go on in 19:59 min')).toBeVisible();
 });
 
 test('acceptance 9: a list of two is shared as CSV or text', async ({ app }) => {

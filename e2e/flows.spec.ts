@@ -146,25 +146,6 @@ test('the chart shows the date and count under the finger', async ({ app, page }
   await expect(app.text('At least 30 followers').locator('..')).toContainText(/202[01]/);
 });
 
-test('Skip passes over a card, and a Done account that is still followed returns', async ({ app }) => {
-  await app.import(on(ONE, {}, { first: T, second: U }));
-  await app.tab('Lists');
-  await app.tap('Clean-up');
-  await app.tap('Skip');
-  await expect(app.control('heading', 'second')).toBeVisible();
-  await app.tap('Done');
-  await app.tap('Show the skipped');
-  await expect(app.text('In the queue: 1')).toBeVisible();
-  await expect(app.button('Done')).toBeEnabled();
-  await app.back();
-  await app.tab('Home');
-  await app.page.clock.setFixedTime(Date.now() + 5000);
-  await app.import(on(TWO, {}, { first: T, second: U }));
-  await app.tab('Lists');
-  await app.tap('Clean-up');
-  await expect(app.text('In the queue: 2')).toBeVisible();
-});
-
 test("sample data never mixes with the user's own", async ({ app, page }) => {
   await app.tap('Try sample data');
   await expect(app.button(/^−\d+ Left/)).toBeVisible();

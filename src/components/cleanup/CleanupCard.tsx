@@ -3,46 +3,61 @@ import { View } from 'react-native';
 
 import { useOutsideLinks } from '../../hooks/useOutsideLinks';
 import { useTexts } from '../../hooks/useTexts';
-import { reasonText } from '../../i18n/accountNotes';
 import type { ListedAccount } from '../../storage/queries/accounts';
 import { shared } from '../../theme/shared';
 import { AccountHeading } from '../account/AccountHeading';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
-type CleanupCardProps = { account: ListedAccount; onDone: () => void; onSkip: () => void };
+type CleanupCardProps = {
+  account: ListedAccount;
+  onDone: () => void;
+  onKeep: () => void;
+  onSkip: () => void;
+};
 
 /** The second half of a double tap must not land on the next card. */
 const SETTLE_MS = 400;
 
-export function CleanupCard({ account, onDone, onSkip }: CleanupCardProps): ReactNode {
-  const texts = useTexts();
-  const { t } = texts;
+export function CleanupCard({ account, onDone, onKeep, onSkip }: CleanupCardProps): ReactNode {
+  const { t, format } = useTexts();
   const { openProfile } = useOutsideLinks();
-  const [settled, setSettled] = useState(false);
+  const [settling, setSettling] = useState(true);
+  const { name, deleted, youFollowSince } = account;
+
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    const timer = setTimeout(() => setSettling(false), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
 
+  const since =
+    youFollowSince === null ? t('rows.undated') : t('rows.youFollow', { date: format.date(youFollowSince) });
+
   return (
     <>
-      <AccountHeading name={account.name}>
+      <AccountHeading name={name}>
         <AppText kind="note" centred>
-          {account.deleted ? t('flags.deleted') : reasonText(texts, account)}
+          {deleted ? t('flags.deleted') : since}
         </AppText>
       </AccountHeading>
       <View style={shared.stack}>
-        {!account.deleted && (
+        {!deleted && (
           <Button
             label={t('account.openProfile')}
             icon="open-outline"
             look="secondary"
-            onPress={() => openProfile(account.name)}
+            onPress={() => openProfile(name)}
           />
         )}
-        <Button label={t('cleanup.done')} icon="checkmark" disabled={!settled} onPress={onDone} />
-        <Button label={t('cleanup.skip')} look="link" onPress={onSkip} />
+        <Button label={t('cleanup.done')} icon="checkmark" disabled={settling} onPress={onDone} />
+        <View style={shared.line}>
+          <View style={shared.fill}>
+            <Button label={t('cleanup.keep')} look="link" disabled={settling} onPress={onKeep} />
+          </View>
+          <View style={shared.fill}>
+            <Button label={t('cleanup.skip')} look="link" disabled={settling} onPress={onSkip} />
+          </View>
+        </View>
       </View>
     </>
   );

@@ -44,7 +44,7 @@ export function AccountList({ selection, above, hint, empty, swipeable }: Accoun
           </View>
         )}
         {swipeable ? (
-          <SwipeToIgnore key={`${item.id} ${item.reason}`} account={item} />
+          <SwipeToIgnore account={item} ignored={item.reason === 'ignored'} />
         ) : (
           <AccountRow account={item} />
         )}
