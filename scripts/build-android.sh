@@ -3,6 +3,7 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 : "${KEYSTORE_FILE:?is the absolute path of your upload keystore}" "${KEYSTORE_PASSWORD:?}" "${KEY_ALIAS:?}"
+: "${BUILD_NUMBER:?is a whole number, higher than that of your last upload}"
 
 # A clean project, so that a development build's internet permission cannot linger.
 APP_VARIANT=release npx expo prebuild --platform android --clean

@@ -3,6 +3,7 @@
 set -euo pipefail
 cd "$(dirname "$0")/.."
 : "${APPLE_TEAM_ID:?is your Apple developer team}"
+: "${BUILD_NUMBER:?is a whole number, higher than that of your last upload}"
 
 APP_VARIANT=release npx expo prebuild --platform ios --clean
 xcodebuild archive -workspace ios/FollowerAnalyzer.xcworkspace -scheme FollowerAnalyzer \
