@@ -19,17 +19,31 @@ export function useJob(): Job {
   const run = useAction();
   const [progress, setProgress] = useState<number | null>(null);
   const controller = useRef<AbortController>(null);
+  const screenLeft = useRef(false);
 
   const cancel = useCallback(() => {
     controller.current?.abort();
   }, []);
 
-  useEffect(() => cancel, [cancel]);
+  useEffect(() => {
+    screenLeft.current = false;
+
+    return () => {
+      screenLeft.current = true;
+      cancel();
+    };
+  }, [cancel]);
+
   useScreenAwake(progress !== null);
 
   const start = useCallback<Job['start']>(
     (work) =>
       run(async () => {
+        // A question can outlive its screen, as when another file arrives. Its answer then starts nothing.
+        if (screenLeft.current) {
+          return;
+        }
+
         controller.current = new AbortController();
         const pace = createPace({
           signal: controller.current.signal,
