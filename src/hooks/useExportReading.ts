@@ -3,41 +3,43 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { readPick } from '../exports/readPick';
 import type { Reading } from '../exports/types';
 import { platformCrypto } from '../platform/crypto';
-import { pickExport, type FilePick } from '../platform/picker';
+import type { FilePick } from '../platform/picker';
+import { takePick } from '../platform/waitingPick';
 import { nowInSeconds } from '../utils/time';
-import { useAction } from './useAction';
 import { useData } from './useData';
 import { useJob } from './useJob';
-import { takeWaitingPick } from './useOpenExport';
 
-type ExportReading = { readings: Reading[] | null; progress: number | null; pickAnother(): void };
+type ExportReading = { readings: Reading[] | null; progress: number | null };
 
-/** Reads the pick that led to the Import screen, and any that is made there. */
-export function useExportReading(): ExportReading {
+/** Reads the pick that waits under this ticket, if there is one. */
+export function useExportReading(ticket: string | undefined): ExportReading {
   const job = useJob();
-  const run = useAction();
   const { leaveSample } = useData();
   const [readings, setReadings] = useState<Reading[] | null>(null);
 
-  async function read(pick: FilePick | null): Promise<void> {
-    if (!pick) {
+  const read = useEffectEvent((arriving: Promise<FilePick>) => {
+    leaveSample();
+
+    void job.start(async (pace) => {
+      const { files, discard } = await arriving;
+      const options = { sha256: platformCrypto.sha256, now: nowInSeconds(), pace };
+
+      setReadings(await readPick(files, options).finally(discard));
+    });
+  });
+
+  useEffect(() => {
+    const arriving = takePick(ticket);
+
+    if (!arriving) {
       return;
     }
 
-    leaveSample();
-    await job.start(async (pace) => {
-      setReadings(null);
-      const options = { sha256: platformCrypto.sha256, now: nowInSeconds(), pace };
-      setReadings(await readPick(pick.files, options).finally(pick.discard));
-    });
-  }
+    read(arriving);
 
-  const readWaiting = useEffectEvent(() => void read(takeWaitingPick()));
-  useEffect(() => readWaiting(), []);
+    // Leaving the screen must not wait for the reader, which may itself be waiting for a download.
+    return () => void arriving.then((pick) => pick.discard());
+  }, [ticket]);
 
-  return {
-    readings,
-    progress: job.progress,
-    pickAnother: () => void run(async () => read(await pickExport())),
-  };
+  return { readings, progress: job.progress };
 }

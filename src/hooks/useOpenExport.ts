@@ -1,26 +1,20 @@
 import { router } from 'expo-router';
 
-import { pickExport, type FilePick } from '../platform/picker';
+import { pickExport } from '../platform/picker';
+import { holdPick } from '../platform/waitingPick';
 import { useAction } from './useAction';
 
-// Open files cannot travel in a route's parameters.
-let waiting: FilePick | null = null;
-
-export function takeWaitingPick(): FilePick | null {
-  const pick = waiting;
-  waiting = null;
-  return pick;
-}
-
-/** Opens the picker, and then the Import screen. */
+/** Opens the picker, and then the Import screen. If that is in front already, it starts anew. */
 export function useOpenExport(): () => void {
   const run = useAction();
-  return () =>
-    void run(async () => {
-      waiting = await pickExport();
 
-      if (waiting) {
-        router.push('/import');
-      }
-    });
+  async function openExport(): Promise<void> {
+    const pick = await pickExport();
+
+    if (pick) {
+      router.navigate({ pathname: '/import', params: { ticket: holdPick(pick) } });
+    }
+  }
+
+  return () => void run(openExport);
 }

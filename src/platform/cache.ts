@@ -1,9 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-const FOLDERS = ['shared', 'picked'] as const;
-type CacheFolder = (typeof FOLDERS)[number];
+import { listInboxCopies } from './inboxes';
 
-export function remove(item: File | Directory): void {
+type CacheFolder = 'shared';
+
+const COPY_PREFIX = 'picked';
+
+/** The names of the copies that wait to be read, or are being read. */
+const copiesInUse = new Set<string>();
+let copyCount = 0;
+
+function remove(item: File | Directory): void {
   if (item.exists) {
     item.delete();
   }
@@ -12,6 +19,7 @@ export function remove(item: File | Directory): void {
 export function cacheFile(folder: CacheFolder, name: string): File {
   const directory = new Directory(Paths.cache, folder);
   directory.create({ idempotent: true });
+
   return new File(directory, name);
 }
 
@@ -19,6 +27,25 @@ export function clearCacheFolder(folder: CacheFolder): void {
   remove(new Directory(Paths.cache, folder));
 }
 
+/** A place for the app's copy of a picked file. Only `deleteCopy` removes it while the app runs. */
+export function reserveCopy(): File {
+  const name = `${COPY_PREFIX}-${Date.now()}-${++copyCount}`;
+  copiesInUse.add(name);
+
+  return new File(Paths.cache, name);
+}
+
+export function deleteCopy(copy: File): void {
+  copiesInUse.delete(copy.name);
+  remove(copy);
+}
+
+/** Spares the copies in use, since a file that starts the app arrives before the start-up calls this. */
 export function clearCachedFiles(): void {
-  FOLDERS.forEach(clearCacheFolder);
+  const leftOver = Paths.cache
+    .list()
+    .filter(({ name }) => name.startsWith(COPY_PREFIX) && !copiesInUse.has(name));
+
+  [...leftOver, ...listInboxCopies()].forEach(remove);
+  clearCacheFolder('shared');
 }

@@ -1,55 +1,40 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
-import { Platform } from 'react-native';
-
 import type { OpenFile, PickedFile } from '../exports/types';
-import { cacheFile, remove } from './cache';
+import { accessFile } from './fileAccess';
 
-let copies = 0;
+/** A file as the system hands it over. Only a browser gives `file`. */
+export type HandedFile = { name: string; uri: string; file?: File };
 
-/** Null if the file's provider can only stream it. */
-function openSeekable(file: File): OpenFile | null {
-  const handle = file.open(FileMode.ReadOnly);
+/** The file is opened once, however often the reader asks, and stays open until `discard`. */
+export function toPickedFile({ name, uri }: HandedFile): PickedFile & { discard(): void } {
+  const access = accessFile(uri);
+  let opening: Promise<OpenFile> | null = null;
+  let discarded = false;
 
-  if (handle.offset === null || handle.size === null) {
-    handle.close();
-    return null;
+  async function open(): Promise<OpenFile> {
+    if (discarded) {
+      throw new Error(`${name} is no longer open.`);
+    }
+
+    opening ??= access.open();
+    return { ...(await opening), close: () => undefined };
   }
 
-  return {
-    size: handle.size,
-    async read(offset, length) {
-      handle.offset = offset;
-      return handle.readBytes(length);
-    },
-    close: () => handle.close(),
-  };
-}
+  function discard(): void {
+    if (discarded) {
+      return;
+    }
 
-export function toPickedFile({ name, uri }: DocumentPickerAsset): PickedFile & { discard(): void } {
-  // iOS hands over a copy in the app's own tmp folder. Android hands over the user's file itself.
-  let copy = Platform.OS === 'ios' && uri.includes('/tmp/') ? new File(uri) : null;
-  return {
-    name,
-    async open() {
-      let opened = openSeekable(copy ?? new File(uri));
+    discarded = true;
+    access.release();
 
-      if (!opened && !copy) {
-        copy = cacheFile('picked', String(++copies));
-        await new File(uri).copy(copy);
-        opened = openSeekable(copy);
-      }
+    // A copy that was under way may still be written, and is then deleted too.
+    void opening
+      ?.then(
+        (file) => file.close(),
+        () => undefined,
+      )
+      .finally(access.release);
+  }
 
-      if (!opened) {
-        throw new Error(`${name} cannot be read.`);
-      }
-
-      return opened;
-    },
-    discard() {
-      if (copy) {
-        remove(copy);
-      }
-    },
-  };
+  return { name, open, discard };
 }

@@ -1,22 +1,18 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
+import type { OpenFile, PickedFile } from '../exports/types';
+import type { HandedFile } from './files';
 
-import type { PickedFile } from '../exports/types';
+export function toPickedFile({ name, uri, file }: HandedFile): PickedFile & { discard(): void } {
+  async function open(): Promise<OpenFile> {
+    if (!file) {
+      throw new Error(`${name} cannot be read.`);
+    }
 
-export function toPickedFile({ name, uri, file }: DocumentPickerAsset): PickedFile & { discard(): void } {
-  return {
-    name,
-    async open() {
-      if (!file) {
-        throw new Error(`${name} cannot be read.`);
-      }
+    return {
+      size: file.size,
+      read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      close: () => undefined,
+    };
+  }
 
-      return {
-        size: file.size,
-        read: async (offset, length) =>
-          new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-        close: () => undefined,
-      };
-    },
-    discard: () => URL.revokeObjectURL(uri),
-  };
+  return { name, open, discard: () => URL.revokeObjectURL(uri) };
 }

@@ -11,6 +11,11 @@ jest.requireActual('expo-router/testing-library');
 Object.assign(jest.requireMock('expo-linking'), {
   openURL: jest.fn(),
   openSettings: jest.fn(async () => {}),
+  getLinkingURL: () => mockPhone.launchLink,
+  addEventListener(_type, listener) {
+    mockPhone.linkListeners.add(listener);
+    return { remove: () => mockPhone.linkListeners.delete(listener) };
+  },
 });
 const reanimated = jest.requireMock('react-native-reanimated');
 const { useSharedValue } = reanimated;
@@ -21,15 +26,30 @@ reanimated.useSharedValue = function useListenedValue(initial) {
   });
 };
 
-const mockPhone = { root: '', unseekable: new Set(), scheduled: new Map() };
+const mockPhone = { root: '', scheduled: new Map(), linkListeners: new Set() };
 globalThis.phone = mockPhone;
 
 beforeEach(async () => {
   mockPhone.root = mockFs.mkdtempSync(mockPath.join(tmpdir(), 'follower-phone-'));
-  for (const folder of ['cache', 'tmp', 'Download']) {
+  for (const folder of ['cache', 'tmp', 'Documents', 'Download']) {
     mockFs.mkdirSync(mockPath.join(mockPhone.root, folder));
   }
   mockPhone.scheduled.clear();
+  Object.assign(mockPhone, {
+    isExpoGo: false,
+    /** The link that the app was started with, and the addresses of Android's last share. */
+    launchLink: null,
+    sharedUris: [],
+    wakeLocks: new Set(),
+    /** By address: what a provider calls a file, and whether it can only stream it. */
+    displayNames: new Map(),
+    unseekable: new Set(),
+    /** The steps `name`, `open`, `copy` and `read` wait for the promise that a test puts here. */
+    delays: {},
+    /** Every address that was opened, and the descriptors that have not been closed. */
+    opened: [],
+    descriptors: new Set(),
+  });
   await jest.requireMock('@react-native-async-storage/async-storage').clear();
   jest.clearAllMocks();
 });
@@ -48,7 +68,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: () => mockPhone.sharedUris.map((value) => ({ value, shareType: 'file' })),
+  clearSharedPayloads: () => (mockPhone.sharedUris = []),
+}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 
@@ -85,51 +109,19 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: async (request) => mockPhone.scheduled.set(Symbol(), request),
 }));
 
-jest.mock('expo-file-system', () => {
-  class Item {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/');
-      this.path = mockPath.join(mockPhone.root, this.uri.replace(/^\w+:\/\//, ''));
-    }
-    get exists() {
-      return mockFs.existsSync(this.path);
-    }
-    delete = () => mockFs.rmSync(this.path, { recursive: true });
-  }
-  class Directory extends Item {
-    create = () => mockFs.mkdirSync(this.path, { recursive: true });
-  }
-  class File extends Item {
-    create = () => mockFs.writeFileSync(this.path, '', { flag: 'wx' });
-    write = async (content) => mockFs.writeFileSync(this.path, content);
-    copy = async (to) => mockFs.copyFileSync(this.path, to.path);
-    open() {
-      const bytes = Uint8Array.from(mockFs.readFileSync(this.path));
-      return {
-        size: bytes.length,
-        offset: mockPhone.unseekable.has(this.uri) ? null : 0,
-        async readBytes(length) {
-          return bytes.slice(this.offset, (this.offset += length));
-        },
-        close() {},
-      };
-    }
-  }
-  return { Directory, File, FileMode: { ReadOnly: 'r' }, Paths: { cache: 'file:///cache' } };
+jest.mock('expo-file-system', () => jest.requireActual('./phoneFiles').fileSystem(mockPhone));
+
+jest.mock('../../src/platform/providedFiles', () => {
+  const { Platform } = jest.requireActual('react-native');
+  const providers = jest.requireActual('./phoneFiles').contentProviders(mockPhone);
+  return {
+    get providedFiles() {
+      return Platform.OS === 'android' && !mockPhone.isExpoGo ? providers : null;
+    },
+  };
 });
 
-// The preset's Modal never reports that it has gone, which iOS does.
-jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { useEffect, useRef } = jest.requireActual('react');
-  function Modal({ visible, onDismiss, children }) {
-    const shown = useRef(false);
-    useEffect(() => {
-      if (shown.current && !visible) {
-        onDismiss?.();
-      }
-      shown.current = visible;
-    });
-    return visible ? children : null;
-  }
-  return { __esModule: true, default: Modal };
-});
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => mockPhone.wakeLocks.add(tag),
+  deactivateKeepAwake: async (tag) => mockPhone.wakeLocks.delete(tag),
+}));
