@@ -7,7 +7,7 @@ import { isInboxCopy } from './inboxes';
 import { providedFiles, type ProvidedFiles } from './providedFiles';
 
 /** The way to a file's bytes. `release` ends any wait, and deletes the app's copy if there is one. */
-export type FileAccess = { open(): Promise<OpenFile>; release(): void };
+type FileAccess = { open(): Promise<OpenFile>; release(): void };
 
 let providedCount = 0;
 

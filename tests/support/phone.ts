@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import * as mockPath from 'node:path';
 
 import { connect as mockConnect } from '../../scripts/node/platform';
+import { contentProviders as mockContentProviders, fileSystem as mockFileSystem } from './phoneFiles';
 
 // expo-router's testing library installs its own mocks of these two, which are completed here.
 jest.requireActual('expo-router/testing-library');
@@ -109,11 +110,11 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: async (request) => mockPhone.scheduled.set(Symbol(), request),
 }));
 
-jest.mock('expo-file-system', () => jest.requireActual('./phoneFiles').fileSystem(mockPhone));
+jest.mock('expo-file-system', () => mockFileSystem(mockPhone));
 
 jest.mock('../../src/platform/providedFiles', () => {
   const { Platform } = jest.requireActual('react-native');
-  const providers = jest.requireActual('./phoneFiles').contentProviders(mockPhone);
+  const providers = mockContentProviders(mockPhone);
   return {
     get providedFiles() {
       return Platform.OS === 'android' && !mockPhone.isExpoGo ? providers : null;
