@@ -8,5 +8,6 @@ import { shared } from '../../theme/shared';
 export function Screens(): ReactNode {
   useSettingsEffects();
   useEffect(hide, []);
+
   return <Stack screenOptions={{ headerShown: false, contentStyle: shared.page }} />;
 }
