@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { Platform, Text } from 'react-native';
@@ -11,86 +11,96 @@ import { storeEntitlement } from '../../src/purchase/storeEntitlement';
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
 const LISTING = { ios: 'https://store.example/ios', android: 'https://store.example/android' };
+const LOCK = "Your purchase isn't confirmed";
 const { isFromStore } = installInfo;
 
-describe('the shipped entitlement', () => {
-  beforeEach(() => {
-    jest.useFakeTimers();
-    Constants.expoConfig.extra.storeListing = LISTING;
-  });
-  afterEach(() => jest.useRealTimers());
+const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const after = (seconds, answer) => () =>
+  new Promise((resolve) => setTimeout(resolve, seconds * 1000, answer));
+const unreachable = () => Promise.reject(new Error('offline'));
+const expectShown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
-  test('is unlocked without a store listing, and asks nobody', async () => {
-    Constants.expoConfig.extra.storeListing = {};
-    expect([await storeEntitlement.isUnlocked(), isFromStore.mock.calls]).toEqual([true, []]);
-  });
+/** Starts the app, with these answers of the store in turn. */
+async function start(...answers) {
+  for (const answer of answers) {
+    isFromStore.mockImplementationOnce(answer);
+  }
+  await render(
+    <PurchaseGate entitlement={storeEntitlement}>
+      <Text>The app</Text>
+    </PurchaseGate>,
+  );
+  await pass(0);
+}
 
-  test('remembers a yes, and never asks again', async () => {
-    isFromStore.mockResolvedValueOnce(true);
-    expect([await storeEntitlement.isUnlocked(), await storeEntitlement.isUnlocked()]).toEqual([true, true]);
-    expect(isFromStore.mock.calls).toEqual([[false]]);
-  });
+async function press(label) {
+  await fireEvent.press(screen.getByText(label));
+  await pass(0);
+}
 
-  test.each([
-    ['refuses', () => Promise.resolve(false)],
-    ['is unreachable', () => Promise.reject(new Error('offline'))],
-  ])('stays locked when the store %s, until a retry succeeds', async (_, answer) => {
-    isFromStore.mockImplementationOnce(answer).mockImplementationOnce(answer).mockResolvedValueOnce(true);
-    const answers = [
-      await storeEntitlement.isUnlocked(),
-      await storeEntitlement.restore(),
-      await storeEntitlement.restore(),
-    ];
-    expect([answers, isFromStore.mock.calls.flat()]).toEqual([
-      [false, false, true],
-      [false, true, true],
-    ]);
-  });
+beforeEach(() => {
+  jest.useFakeTimers();
+  Constants.expoConfig.extra.storeListing = LISTING;
+});
+afterEach(() => jest.useRealTimers());
 
-  test('stays locked when the store is slow, and keeps its late yes', async () => {
-    isFromStore.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 20_000, true)));
-    const first = storeEntitlement.isUnlocked();
-    await jest.advanceTimersByTimeAsync(10_000);
-    expect(await first).toBe(false);
-    await jest.advanceTimersByTimeAsync(10_000);
-    expect([await storeEntitlement.restore(), isFromStore.mock.calls.length]).toEqual([true, 1]);
-  });
-
-  test("opens this platform's listing to purchase", async () => {
-    await storeEntitlement.purchase();
-    expect(openURL).toHaveBeenCalledWith(LISTING[Platform.OS]);
-  });
+test('without a store listing the app is unlocked, and asks nobody', async () => {
+  Constants.expoConfig.extra.storeListing = {};
+  await start();
+  expectShown('The app');
+  expect(isFromStore).not.toHaveBeenCalled();
 });
 
-describe('the gate', () => {
-  const fixed = (unlocked, restored) => ({
-    isUnlocked: async () => unlocked,
-    restore: async () => restored,
-    purchase: jest.fn(),
-  });
-  const show = (entitlement) =>
-    render(
-      <PurchaseGate entitlement={entitlement}>
-        <Text>The app</Text>
-      </PurchaseGate>,
-    );
+test('a yes is remembered, and the store is never asked again', async () => {
+  await start(after(0, true));
+  expectShown('The app');
+  expect([await storeEntitlement.isUnlocked(), isFromStore.mock.calls]).toEqual([true, [[false]]]);
+});
 
-  test('shows the app when unlocked', async () => {
-    await show(fixed(true, true));
-    expect(await screen.findByText('The app')).toBeOnTheScreen();
-  });
+test('an unreachable store keeps the lock until a retry succeeds', async () => {
+  await start(unreachable, unreachable, after(0, true));
+  await press('Open store');
+  expect(openURL).toHaveBeenCalledWith(LISTING[Platform.OS]);
+  await press('Try again');
+  expectShown(LOCK);
+  await press('Try again');
+  expectShown('The app');
+  expect(isFromStore.mock.calls.flat()).toEqual([false, true, true]);
+});
 
-  test.each([true, false])(
-    'offers the store and a retry when locked (retry succeeds: %s)',
-    async (restored) => {
-      const entitlement = fixed(false, restored);
-      await show(entitlement);
-      await fireEvent.press(await screen.findByText('Open store'));
-      expect([entitlement.purchase.mock.calls.length, screen.queryByText('The app')]).toEqual([1, null]);
-      await fireEvent.press(screen.getByText('Try again'));
-      expect(
-        await screen.findByText(restored ? 'The app' : "Your purchase isn't confirmed"),
-      ).toBeOnTheScreen();
-    },
-  );
+test('a slow store brings the lock after 8 seconds, and its late yes unlocks without a tap', async () => {
+  await start(after(20, true));
+  await pass(7.9);
+  expect(screen.toJSON()).toBeNull();
+  await pass(0.1);
+  expectShown(LOCK);
+  await pass(12);
+  expectShown('The app');
+});
+
+test("a retry's yes unlocks however late, and the button works again meanwhile", async () => {
+  await start(unreachable, after(300, true));
+  await press('Try again');
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  await pass(8);
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  await pass(292);
+  expectShown('The app');
+});
+
+test('a late no does not take back a yes', async () => {
+  await start(after(20, false), after(0, true));
+  await pass(8);
+  await press('Try again');
+  await pass(12);
+  expectShown('The app');
+});
+
+test('a no asks for a reinstall on Android, where it names the installer, and for a retry on iOS', async () => {
+  await start(after(0, false));
+  const android = Platform.OS === 'android';
+  expectShown(android ? 'Reinstall from the store' : LOCK);
+  expect(screen.queryAllByText('Try again')).toHaveLength(android ? 0 : 1);
+  await press('Open store');
+  expect(openURL).toHaveBeenCalledWith(LISTING[Platform.OS]);
 });

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useAction } from '../../hooks/useAction';
+import { usePurchaseCheck } from '../../hooks/usePurchaseCheck';
 import { useTexts } from '../../hooks/useTexts';
 import type { Entitlement } from '../../purchase/entitlement';
 import { Button } from '../Button';
@@ -11,23 +12,32 @@ type PurchaseGateProps = { entitlement: Entitlement; children: ReactNode };
 export function PurchaseGate({ entitlement, children }: PurchaseGateProps): ReactNode {
   const { t } = useTexts();
   const run = useAction();
-  const [unlocked, setUnlocked] = useState<boolean | null>(null);
-  const [asking, setAsking] = useState(false);
-  useEffect(() => void entitlement.isUnlocked().then(setUnlocked, () => setUnlocked(false)), [entitlement]);
+  const { status, retry } = usePurchaseCheck(entitlement);
 
-  async function askAgain(): Promise<void> {
-    setAsking(true);
-    setUnlocked(await entitlement.restore().finally(() => setAsking(false)));
+  function openStore(): void {
+    void run(entitlement.purchase);
   }
 
-  if (unlocked !== false) {
-    return unlocked && children;
+  if (status === 'starting') {
+    return null;
+  }
+
+  if (status === 'unlocked') {
+    return children;
+  }
+
+  if (status === 'needsReinstall') {
+    return (
+      <BlockingScreen icon="download-outline" title={t('locked.reinstall')} body={t('locked.reinstallBody')}>
+        <Button label={t('locked.openStore')} onPress={openStore} />
+      </BlockingScreen>
+    );
   }
 
   return (
     <BlockingScreen icon="lock-closed-outline" title={t('locked.title')} body={t('locked.body')}>
-      <Button label={t('common.tryAgain')} disabled={asking} onPress={() => run(askAgain)} />
-      <Button label={t('locked.openStore')} look="secondary" onPress={() => run(entitlement.purchase)} />
+      <Button label={t('common.tryAgain')} disabled={status === 'retrying'} onPress={retry} />
+      <Button label={t('locked.openStore')} look="secondary" onPress={openStore} />
     </BlockingScreen>
   );
 }
