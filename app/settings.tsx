@@ -7,83 +7,74 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../src/components/Button';
 import { Callout } from '../src/components/Callout';
 import { FactRow } from '../src/components/FactRow';
-import { MenuRow } from '../src/components/MenuRow';
 import { MomentField } from '../src/components/MomentField';
 import { PushedScreen } from '../src/components/PushedScreen';
+import { ChoiceRow } from '../src/components/settings/ChoiceRow';
 import { useAction } from '../src/hooks/useAction';
 import { useAppState } from '../src/hooks/useAppState';
-import { usePrompts } from '../src/hooks/usePrompts';
+import { useData } from '../src/hooks/useData';
 import { useTexts } from '../src/hooks/useTexts';
 import { LANGUAGE_NAMES } from '../src/i18n';
-import { LANGUAGES, REMINDERS, type Reminder, type Settings } from '../src/settings/settings';
+import { LANGUAGES, REMINDERS, type Language, type Reminder } from '../src/settings/settings';
+import { sampleWindowChanged } from '../src/state/sampleWindow';
 import { settingsChanged } from '../src/state/slices';
 import { nowInSeconds } from '../src/utils/time';
 
-const WINDOWS = [3, 7, 14, 30, 60, 90];
+const WINDOW_DAYS = [3, 7, 14, 30, 60, 90];
 const IN_BROWSER = Platform.OS === 'web';
 
 export default function SettingsScreen(): ReactNode {
   const { t } = useTexts();
   const dispatch = useDispatch();
-  const { choose } = usePrompts();
   const run = useAction();
+  const { isSample } = useData();
   const { language, reminder, reminderTime, fuWindowDays } = useAppState((state) => state.settings);
   const denied = useAppState((state) => state.ui.reminderDenied) && reminder === 'off';
+  const daysText = (count: number): string => t('settings.days', { count });
 
-  const change = (changes: Partial<Settings>): void => void dispatch(settingsChanged(changes));
-  const frequency = (value: Reminder): string => t(`reminder.${value}`);
-  const days = (count: number): string => t('settings.days', { count });
+  function handleLanguage(chosen: Language): void {
+    dispatch(settingsChanged({ language: chosen }));
+  }
 
-  function ask<T>(
-    title: string,
-    values: readonly T[],
-    label: (value: T) => string,
-    current: T,
-    apply: (value: T) => void,
-  ): void {
-    void run(async () => {
-      const value = await choose(title, values, label, current);
+  function handleWindow(days: number): void {
+    dispatch(isSample ? sampleWindowChanged(days) : settingsChanged({ fuWindowDays: days }));
+  }
 
-      if (value !== null) {
-        apply(value);
-      }
-    });
+  function handleReminder(chosen: Reminder): void {
+    dispatch(settingsChanged({ reminder: chosen, reminderChosenAt: nowInSeconds() }));
+  }
+
+  function handleTime(time: Date): void {
+    dispatch(settingsChanged({ reminderTime: dayjs(time).format('HH:mm') }));
   }
 
   return (
     <PushedScreen title={t('settings.title')}>
       <View>
-        <MenuRow
+        <ChoiceRow
           icon="language-outline"
-          label={t('settings.language')}
-          note={LANGUAGE_NAMES[language]}
-          onPress={() =>
-            ask(
-              t('settings.language'),
-              LANGUAGES,
-              (each) => LANGUAGE_NAMES[each],
-              language,
-              (value) => change({ language: value }),
-            )
-          }
+          title={t('settings.language')}
+          values={LANGUAGES}
+          current={language}
+          label={(each) => LANGUAGE_NAMES[each]}
+          onChange={handleLanguage}
         />
-        <MenuRow
+        <ChoiceRow
           icon="repeat-outline"
-          label={t('settings.window')}
-          note={t('settings.windowNote', { days: days(fuWindowDays) })}
-          onPress={() =>
-            ask(t('settings.window'), WINDOWS, days, fuWindowDays, (value) => change({ fuWindowDays: value }))
-          }
+          title={t('settings.window')}
+          note={t('settings.windowNote', { days: daysText(fuWindowDays) })}
+          values={WINDOW_DAYS}
+          current={fuWindowDays}
+          label={daysText}
+          onChange={handleWindow}
         />
-        <MenuRow
+        <ChoiceRow
           icon="notifications-outline"
-          label={t('reminder.title')}
-          note={frequency(reminder)}
-          onPress={() =>
-            ask(t('reminder.title'), REMINDERS, frequency, reminder, (value) =>
-              change({ reminder: value, reminderChosenAt: nowInSeconds() }),
-            )
-          }
+          title={t('reminder.title')}
+          values={REMINDERS}
+          current={reminder}
+          label={(each) => t(`reminder.${each}`)}
+          onChange={handleReminder}
         />
         {reminder !== 'off' && (
           <FactRow label={t('reminder.time')}>
@@ -91,11 +82,12 @@ export default function SettingsScreen(): ReactNode {
               mode="time"
               label={t('reminder.time')}
               value={dayjs(`2000-01-01T${reminderTime}`).toDate()}
-              onChange={(time) => change({ reminderTime: dayjs(time).format('HH:mm') })}
+              onChange={handleTime}
             />
           </FactRow>
         )}
       </View>
+
       {denied && (
         <Callout
           tone="caution"
@@ -105,6 +97,7 @@ export default function SettingsScreen(): ReactNode {
           {!IN_BROWSER && <Button label={t('reminder.openSettings')} onPress={() => run(openSettings)} />}
         </Callout>
       )}
+
       {IN_BROWSER && reminder !== 'off' && <Callout body={t('reminder.inBrowser')} />}
     </PushedScreen>
   );

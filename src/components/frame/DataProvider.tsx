@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { DataContext, type Data } from '../../hooks/useData';
 import { platformCrypto } from '../../platform/crypto';
 import { readFlag, writeFlag } from '../../platform/flags';
 import { openMemoryDatabase, type OpenedDatabase } from '../../platform/sqlite';
 import { fillWithSample } from '../../sample/fillWithSample';
+import { sampleWindowChanged } from '../../state/sampleWindow';
 import type { Database } from '../../storage/database';
 import { nowInSeconds } from '../../utils/time';
 
@@ -18,13 +20,16 @@ async function openSample(): Promise<OpenedDatabase> {
 }
 
 export function DataProvider({ own, children }: DataProviderProps): ReactNode {
+  const dispatch = useDispatch();
   // Undefined until it is known whether the app was left on the sample.
   const [sample, setSample] = useState<OpenedDatabase | null>();
+
   useEffect(() => {
     readFlag('showingSample')
       .then((showing) => (showing ? openSample() : null))
       .then(setSample, () => setSample(null));
   }, []);
+
   useEffect(() => () => void sample?.close(), [sample]);
 
   const data = useMemo<Data>(
@@ -35,10 +40,11 @@ export function DataProvider({ own, children }: DataProviderProps): ReactNode {
       showSample: async () => setSample(await openSample()),
       leaveSample() {
         setSample(null);
+        dispatch(sampleWindowChanged(null));
         void writeFlag('showingSample', false);
       },
     }),
-    [own, sample],
+    [dispatch, own, sample],
   );
 
   return sample !== undefined && <DataContext value={data}>{children}</DataContext>;
