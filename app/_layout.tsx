@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppColumn } from '../src/components/frame/AppColumn';
 import { CrashScreenBoundary } from '../src/components/frame/CrashScreenBoundary';
@@ -18,23 +19,26 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
   return (
-    <PromptProvider>
-      <AppColumn>
-        <Startup>
-          {(db) => (
-            <CrashScreenBoundary>
-              <PurchaseGate entitlement={storeEntitlement}>
-                <DataProvider own={db}>
-                  <SampleBanner />
-                  <UndoProvider>
-                    <Screens />
-                  </UndoProvider>
-                </DataProvider>
-              </PurchaseGate>
-            </CrashScreenBoundary>
-          )}
-        </Startup>
-      </AppColumn>
-    </PromptProvider>
+    // The router's own provider gives a browser no insets.
+    <SafeAreaProvider>
+      <PromptProvider>
+        <AppColumn>
+          <Startup>
+            {(db) => (
+              <CrashScreenBoundary>
+                <PurchaseGate entitlement={storeEntitlement}>
+                  <DataProvider own={db}>
+                    <SampleBanner />
+                    <UndoProvider>
+                      <Screens />
+                    </UndoProvider>
+                  </DataProvider>
+                </PurchaseGate>
+              </CrashScreenBoundary>
+            )}
+          </Startup>
+        </AppColumn>
+      </PromptProvider>
+    </SafeAreaProvider>
   );
 }

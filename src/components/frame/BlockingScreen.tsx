@@ -1,6 +1,8 @@
 import { hide } from 'expo-splash-screen';
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { shared } from '../../theme/shared';
 import { EmptyState } from '../EmptyState';
 import { ScrollBody } from '../ScrollBody';
 
@@ -9,9 +11,12 @@ type BlockingScreenProps = ComponentProps<typeof EmptyState>;
 /** Stands in for the whole app when that cannot go on. */
 export function BlockingScreen(props: BlockingScreenProps): ReactNode {
   useEffect(hide, []);
+
   return (
-    <ScrollBody>
-      <EmptyState {...props} />
-    </ScrollBody>
+    <SafeAreaView edges={['bottom']} style={shared.fill}>
+      <ScrollBody>
+        <EmptyState {...props} />
+      </ScrollBody>
+    </SafeAreaView>
   );
 }
