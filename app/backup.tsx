@@ -1,72 +1,63 @@
 import { useState, type ReactNode } from 'react';
 
-import { createBackup } from '../src/backup/backup';
 import { AppText } from '../src/components/AppText';
 import { Button } from '../src/components/Button';
 import { Callout } from '../src/components/Callout';
 import { PassphraseField } from '../src/components/PassphraseField';
-import { PushedScreen } from '../src/components/PushedScreen';
+import { PasswordWait } from '../src/components/PasswordWait';
 import { ProgressPanel } from '../src/components/ProgressPanel';
-import { useAppState } from '../src/hooks/useAppState';
-import { useData } from '../src/hooks/useData';
-import { useJob } from '../src/hooks/useJob';
+import { PushedScreen } from '../src/components/PushedScreen';
+import { useBackup } from '../src/hooks/useBackup';
 import { useTexts } from '../src/hooks/useTexts';
-import { goBack } from '../src/navigation/routes';
-import { platformCrypto } from '../src/platform/crypto';
-import { shareFile } from '../src/platform/shareSheet';
-import { isoDay, nowInSeconds } from '../src/utils/time';
 
 export default function BackupScreen(): ReactNode {
   const { t } = useTexts();
-  const { own } = useData();
-  const job = useJob();
-  const settings = useAppState((state) => state.settings);
-  const [password, setPassword] = useState('');
-  const [repeated, setRepeated] = useState('');
-  const [tried, setTried] = useState(false);
-  const [created, setCreated] = useState<string | null>(null);
+  const { job, offered, create, forgetOffered } = useBackup();
+  const [form, setForm] = useState({ password: '', repeated: '' });
+  const [submitted, setSubmitted] = useState(false);
+  const { password, repeated } = form;
 
-  function create(): void {
-    setTried(true);
+  function handleEdit(edit: Partial<typeof form>): void {
+    setForm({ ...form, ...edit });
+    forgetOffered();
+  }
 
-    if (password !== repeated) {
-      return;
+  function handleSubmit(): void {
+    setSubmitted(true);
+
+    if (password === repeated) {
+      create(password);
     }
+  }
 
-    void job.start(async (pace) => {
-      const name = `follower-analyzer-${isoDay(nowInSeconds())}.fabackup`;
-      const file = await createBackup(own, { settings, password, crypto: platformCrypto, pace });
-      await shareFile(name, file, 'application/octet-stream');
-      setCreated(name);
-    });
+  if (job.progress !== null) {
+    const Wait = password ? PasswordWait : ProgressPanel;
+
+    return (
+      <PushedScreen title={t('backup.title')}>
+        <Wait title={t('backup.working')} progress={job.progress} onCancel={job.cancel} />
+      </PushedScreen>
+    );
   }
 
   return (
     <PushedScreen title={t('backup.title')}>
-      {job.progress !== null ? (
-        <ProgressPanel title={t('backup.working')} note={password && t('backup.slow')} onCancel={goBack} />
-      ) : (
-        <>
-          {created && (
-            <Callout
-              tone="good"
-              title={t('backup.created')}
-              body={t('backup.createdBody', { name: created })}
-            />
-          )}
-          <AppText>{t('backup.intro')}</AppText>
-          <PassphraseField label={t('backup.password')} value={password} onChangeText={setPassword} />
-          <PassphraseField
-            label={t('backup.repeat')}
-            value={repeated}
-            onChangeText={setRepeated}
-            onSubmitEditing={create}
-            error={tried && password !== repeated ? t('backup.mismatch') : undefined}
-          />
-          <AppText kind="note">{t(password ? 'backup.withPassword' : 'backup.withoutPassword')}</AppText>
-          <Button label={t('backup.create')} onPress={create} />
-        </>
-      )}
+      {offered && <Callout title={t('backup.offered')} body={t('backup.offeredBody', { name: offered })} />}
+      <AppText>{t('backup.intro')}</AppText>
+      <PassphraseField
+        label={t('backup.password')}
+        value={password}
+        onChangeText={(text) => handleEdit({ password: text })}
+      />
+      <PassphraseField
+        label={t('backup.repeat')}
+        value={repeated}
+        onChangeText={(text) => handleEdit({ repeated: text })}
+        onSubmitEditing={handleSubmit}
+        error={submitted && password !== repeated ? t('backup.mismatch') : undefined}
+      />
+      <AppText kind="note">{t(password ? 'backup.withPassword' : 'backup.withoutPassword')}</AppText>
+      <Button label={t('backup.create')} onPress={handleSubmit} />
     </PushedScreen>
   );
 }

@@ -5,30 +5,32 @@ import { Button } from '../src/components/Button';
 import { Callout } from '../src/components/Callout';
 import { FactRow } from '../src/components/FactRow';
 import { PassphraseField } from '../src/components/PassphraseField';
-import { PushedScreen } from '../src/components/PushedScreen';
+import { PasswordWait } from '../src/components/PasswordWait';
 import { ProgressPanel } from '../src/components/ProgressPanel';
+import { PushedScreen } from '../src/components/PushedScreen';
 import { useRestore } from '../src/hooks/useRestore';
 import { useTexts } from '../src/hooks/useTexts';
-import { goBack } from '../src/navigation/routes';
 
 export default function RestoreScreen(): ReactNode {
   const { t } = useTexts();
   const { job, file, problem, replacing, pick, restore } = useRestore();
   const [password, setPassword] = useState('');
   const encrypted = file?.sealed.header.encrypted === true;
+  const lacksPassword = encrypted && password === '';
+
+  function handleSubmit(): void {
+    if (!lacksPassword) {
+      restore(password);
+    }
+  }
 
   if (job.progress !== null) {
+    const Wait = encrypted && !replacing ? PasswordWait : ProgressPanel;
+    const title = t(replacing ? 'restore.working' : 'restore.checking');
+
     return (
       <PushedScreen title={t('restore.title')}>
-        {replacing ? (
-          <ProgressPanel title={t('restore.working')} progress={job.progress} onCancel={job.cancel} />
-        ) : (
-          <ProgressPanel
-            title={t('restore.checking')}
-            note={encrypted ? t('backup.slow') : undefined}
-            onCancel={goBack}
-          />
-        )}
+        <Wait title={title} progress={job.progress} onCancel={job.cancel} />
       </PushedScreen>
     );
   }
@@ -42,7 +44,7 @@ export default function RestoreScreen(): ReactNode {
           label={t('restore.password')}
           value={password}
           onChangeText={setPassword}
-          onSubmitEditing={() => restore(password)}
+          onSubmitEditing={handleSubmit}
         />
       )}
       {problem && (
@@ -52,13 +54,7 @@ export default function RestoreScreen(): ReactNode {
           body={t(`restore.problems.${problem}.body`)}
         />
       )}
-      {file && (
-        <Button
-          label={t('restore.start')}
-          disabled={encrypted && password === ''}
-          onPress={() => restore(password)}
-        />
-      )}
+      {file && <Button label={t('restore.start')} disabled={lacksPassword} onPress={handleSubmit} />}
       <Button
         label={t(file ? 'import.another' : 'restore.choose')}
         look={file ? 'secondary' : 'primary'}

@@ -145,11 +145,12 @@ for (const [locale, t, scale] of [
       await page.getByLabel(t.backup.repeat).fill('x');
       const backup = await app.download(async () => {
         await app.tap(t.backup.create);
-        await check('wait', page.getByRole('progressbar').or(app.text(t.backup.created)));
+        await check('wait', page.getByRole('progressbar').or(app.text(t.backup.offered)));
       });
       await app.back();
       await app.menu(t.restore.title);
       await app.restore(backup, 'y');
+      await app.answer(t.restore.replace);
       await check('restore', t.restore.problems['wrong-password'].title);
     });
   });

@@ -1,23 +1,31 @@
 // The backup file's outer layer: a line of JSON, then the body. See docs/backup-format.md.
-import { gcm } from '@noble/ciphers/aes.js';
-import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
-import { sha256 as hmacHash } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
 
 import type { PickedFile } from '../exports/types';
 import type { Sha256 } from '../utils/digest';
+import { createPace, type Pace } from '../utils/pace';
+import { decrypt, encrypt, NONCE_BYTES, TAG_BYTES } from './cipher';
+import { deriveKey, KEY_ROUNDS } from './passwordKey';
 import { BackupRefused, parseJson } from './problems';
 import { BACKUP_VERSION } from './version';
 
 export type Crypto = { sha256: Sha256; randomBytes(length: number): Uint8Array };
 
 const FORMAT = 'fa-backup';
-const ITERATIONS = 210_000;
-const TAG_BYTES = 16;
+const SALT_BYTES = 16;
+/** Without a JIT, one round of the key takes as long as encrypting this many bytes. */
+const BYTES_PER_KEY_ROUND = 130;
 const LONGEST_HEADER = 1024;
 const LONGEST_BODY = 1024 ** 3;
 const NEWLINE = 10;
+
+const toBase64 = (bytes: Uint8Array): string => btoa(String.fromCharCode(...bytes));
+const fromBase64 = (text: string): Uint8Array =>
+  Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0));
+
+const base64Of = (length: number): z.ZodType<string> =>
+  z.string().refine((text) => z.validate(z.base64(), text) && fromBase64(text).length === length);
 
 const common = {
   format: z.literal(FORMAT),
@@ -29,22 +37,21 @@ const headerSchema = z.discriminatedUnion('encrypted', [
   z.object({
     ...common,
     encrypted: z.literal(true),
-    salt: z.base64().length(24),
-    nonce: z.base64().length(16),
+    salt: base64Of(SALT_BYTES),
+    nonce: base64Of(NONCE_BYTES),
+    length: common.length.min(TAG_BYTES),
   }),
 ]);
 type Header = z.infer<typeof headerSchema>;
 
 export type SealedBackup = { header: Header; headerLine: Uint8Array; body: Uint8Array<ArrayBuffer> };
 
-const toBase64 = (bytes: Uint8Array): string => btoa(String.fromCharCode(...bytes));
-const fromBase64 = (text: string): Uint8Array =>
-  Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0));
 const toLine = (header: Header): Uint8Array => new TextEncoder().encode(`${JSON.stringify(header)}\n`);
 
-function deriveKey(password: string, salt: Uint8Array): Promise<Uint8Array> {
-  // Keyboards differ in how they compose accents, and a backup moves between phones.
-  return pbkdf2Async(hmacHash, password.normalize('NFC'), salt, { c: ITERATIONS, dkLen: 32, asyncTick: 30 });
+/** Shares the progress by the time that each step takes, so that the time left can be told from it. */
+function splitPace(pace: Pace, bodyLength: number): { keyPace: Pace; cipherPace: Pace } {
+  const keyShare = KEY_ROUNDS / (KEY_ROUNDS + bodyLength / BYTES_PER_KEY_ROUND);
+  return { keyPace: pace.share(0, keyShare), cipherPace: pace.share(keyShare, 1) };
 }
 
 /** An empty password leaves the body readable. */
@@ -52,6 +59,7 @@ export async function seal(
   body: Uint8Array<ArrayBuffer>,
   password: string,
   crypto: Crypto,
+  pace: Pace = createPace(),
 ): Promise<Uint8Array> {
   const identity = { format: FORMAT, version: BACKUP_VERSION } as const;
 
@@ -60,10 +68,14 @@ export async function seal(
     return concatBytes(toLine({ ...identity, encrypted: false, sha256, length: body.length }), body);
   }
 
-  const [salt, nonce] = [crypto.randomBytes(16), crypto.randomBytes(12)];
+  const salt = crypto.randomBytes(SALT_BYTES);
+  const nonce = crypto.randomBytes(NONCE_BYTES);
   const length = body.length + TAG_BYTES;
   const line = toLine({ ...identity, encrypted: true, salt: toBase64(salt), nonce: toBase64(nonce), length });
-  return concatBytes(line, gcm(await deriveKey(password, salt), nonce, line).encrypt(body));
+
+  const { keyPace, cipherPace } = splitPace(pace, length);
+  const key = await deriveKey(password, salt, keyPace);
+  return concatBytes(line, await encrypt({ key, nonce, additionalData: line }, body, cipherPace));
 }
 
 function parseHeader(start: Uint8Array): Pick<SealedBackup, 'header' | 'headerLine'> {
@@ -92,7 +104,7 @@ function parseHeader(start: Uint8Array): Pick<SealedBackup, 'header' | 'headerLi
   return { header, headerLine };
 }
 
-/** The header is checked first, so a large file that is no backup is not loaded. */
+/** Checks all that can be checked without the password, and the header before a large body is loaded. */
 export async function readSealed(picked: PickedFile): Promise<SealedBackup> {
   const unreadable = (): never => {
     throw new BackupRefused('unreadable');
@@ -116,7 +128,12 @@ export async function readSealed(picked: PickedFile): Promise<SealedBackup> {
   }
 }
 
-export async function unseal(sealed: SealedBackup, password: string, sha256: Sha256): Promise<Uint8Array> {
+export async function unseal(
+  sealed: SealedBackup,
+  password: string,
+  sha256: Sha256,
+  pace: Pace,
+): Promise<Uint8Array> {
   const { header, headerLine, body } = sealed;
 
   if (!header.encrypted) {
@@ -127,11 +144,17 @@ export async function unseal(sealed: SealedBackup, password: string, sha256: Sha
     return body;
   }
 
-  const key = await deriveKey(password, fromBase64(header.salt));
+  const { keyPace, cipherPace } = splitPace(pace, body.length);
+  const key = await deriveKey(password, fromBase64(header.salt), keyPace);
+  const plaintext = await decrypt(
+    { key, nonce: fromBase64(header.nonce), additionalData: headerLine },
+    body,
+    cipherPace,
+  );
 
-  try {
-    return gcm(key, fromBase64(header.nonce), headerLine).decrypt(body);
-  } catch {
+  if (!plaintext) {
     throw new BackupRefused('wrong-password');
   }
+
+  return plaintext;
 }

@@ -6,6 +6,9 @@ import { useTexts } from './useTexts';
 
 type RunAction = (action: () => Promise<unknown>) => Promise<void>;
 
+/** In a browser, a full disk is an I/O error (code 10), which expo-sqlite can replace with a failed finalize. */
+const STORAGE_FAILURE = /disk is full|no space|quota|disk I\/O error|error finalizing statement/i;
+
 /** Runs what a tap asks for. A second tap meanwhile is dropped, and a failure is shown. */
 export function useAction(): RunAction {
   const { tell } = usePrompts();
@@ -27,7 +30,7 @@ export function useAction(): RunAction {
           return;
         }
 
-        const diskFull = /disk is full|no space|quota/i.test(String(error));
+        const diskFull = STORAGE_FAILURE.test(String(error));
         void tell(
           t('errors.failed'),
           diskFull ? t('errors.diskFull') : t('errors.tryAgain', { detail: String(error) }),

@@ -19,17 +19,18 @@ export function useEraseAll(): () => void {
   const { t } = useTexts();
   const language = useAppState((state) => state.settings.language);
 
-  return () =>
-    void run(async () => {
-      if (
-        !(await confirm(t('erase.question'), t('erase.body'), { label: t('common.delete'), danger: true }))
-      ) {
-        return;
-      }
+  async function eraseAfterAsking(): Promise<void> {
+    const action = { label: t('common.delete'), danger: true };
 
-      const settings = defaultSettings(language);
-      await eraseAll(own, settings);
-      dispatch(settingsChanged(settings));
-      clearCachedFiles();
-    });
+    if (!(await confirm(t('erase.question'), t('erase.body'), action))) {
+      return;
+    }
+
+    const settings = defaultSettings(language);
+    await eraseAll(own, settings);
+    dispatch(settingsChanged(settings));
+    clearCachedFiles();
+  }
+
+  return () => void run(eraseAfterAsking);
 }

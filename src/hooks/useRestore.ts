@@ -3,12 +3,16 @@ import { useDispatch } from 'react-redux';
 
 import { openBackup } from '../backup/backup';
 import { readSealed, type SealedBackup } from '../backup/container';
+import type { BackupContents } from '../backup/contents';
 import { BackupRefused, type BackupProblem } from '../backup/problems';
+import { restoreAll } from '../backup/restore';
+import { goHome } from '../navigation/routes';
 import { platformCrypto } from '../platform/crypto';
 import { pickBackup } from '../platform/picker';
 import { settingsChanged } from '../state/slices';
-import { restoreAll } from '../backup/restore';
-import { goHome } from '../navigation/routes';
+import type { Sql } from '../storage/database';
+import { hasMarks } from '../storage/record/marks';
+import { readLatestSnapshots } from '../storage/record/snapshots';
 import { useAction } from './useAction';
 import { useData } from './useData';
 import { useJob, type Job } from './useJob';
@@ -24,6 +28,11 @@ type Restore = {
   pick(): void;
   restore(password: string): void;
 };
+
+/** Ignored accounts stay when the last export is deleted. */
+async function holdsData(sql: Sql): Promise<boolean> {
+  return (await readLatestSnapshots(sql)).length > 0 || hasMarks(sql);
+}
 
 export function useRestore(): Restore {
   const job = useJob();
@@ -57,24 +66,54 @@ export function useRestore(): Restore {
     setFile({ name: chosen.name, sealed: await readSealed(chosen).finally(picked.discard) });
   }
 
-  async function restore(password: string): Promise<void> {
-    const replace = { label: t('restore.replace'), danger: true };
-
-    if (!file || !(await confirm(t('restore.question'), t('restore.questionBody'), replace))) {
-      return;
+  async function mayReplace(): Promise<boolean> {
+    if (!(await own.read(holdsData))) {
+      return true;
     }
+
+    return confirm(t('restore.question'), t('restore.questionBody'), {
+      label: t('restore.replace'),
+      danger: true,
+    });
+  }
+
+  /** Null if the backup is refused or the user cancels. */
+  async function check(sealed: SealedBackup, password: string): Promise<BackupContents | null> {
+    let contents: BackupContents | null = null;
 
     setProblem(null);
     setReplacing(false);
-    await job.start((pace) =>
-      openBackup(file.sealed, password, platformCrypto.sha256, pace.share(0, 0)).then(async (contents) => {
-        setReplacing(true);
-        await restoreAll(own, contents, pace);
-        dispatch(settingsChanged(contents.settings));
-        leaveSample();
-        goHome();
-      }, refuse),
-    );
+    await job.start(async (pace) => {
+      try {
+        contents = await openBackup(sealed, password, platformCrypto.sha256, pace);
+      } catch (error) {
+        refuse(error);
+      }
+    });
+
+    return contents;
+  }
+
+  async function replace(contents: BackupContents): Promise<void> {
+    setReplacing(true);
+    await job.start(async (pace) => {
+      await restoreAll(own, contents, pace);
+      dispatch(settingsChanged(contents.settings));
+      leaveSample();
+      goHome();
+    });
+  }
+
+  async function restore(password: string): Promise<void> {
+    if (!file || !(await mayReplace())) {
+      return;
+    }
+
+    const contents = await check(file.sealed, password);
+
+    if (contents) {
+      await replace(contents);
+    }
   }
 
   return {

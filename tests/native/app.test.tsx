@@ -7,12 +7,17 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { getDocumentAsync } from 'expo-document-picker';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { connect } from '../../scripts/node/platform';
-import { at, exported, ONE, SMALL_FILES, T, U, V, zipped } from '../support/exports';
+import { connect, nodeCrypto } from '../../scripts/node/platform';
+import { createBackup } from '../../src/backup/backup';
+import { defaultSettings } from '../../src/settings/settings';
+import { createPace } from '../../src/utils/pace';
+import { at, exported, on, ONE, SMALL_FILES, T, U, V, zipped } from '../support/exports';
+import { databaseOf } from '../support/history';
 
 const { phone } = globalThis;
 const PATIENCE = { timeout: 10_000 };
@@ -118,7 +123,7 @@ test('exactly one reminder is scheduled after a change or a restore, and none af
   await tap('More', 'tab');
   await tap('Backup');
   await tap('Create backup');
-  await see('Backup created');
+  await see('Check that the file was saved');
   const [[uri, options]] = shareAsync.mock.calls;
   expect([uri, options]).toEqual([
     expect.stringMatching(/\/follower-analyzer-2026-0[56]-\d\d\.fabackup$/),
@@ -136,7 +141,6 @@ test('exactly one reminder is scheduled after a change or a restore, and none af
   await tap('Restore a backup');
   await tap('Choose backup file');
   await tap('Restore');
-  await tap('Replace');
   await scheduled(monthly);
   await tap('Monthly reminder');
   await tap(/^Language/);
@@ -146,7 +150,7 @@ test('exactly one reminder is scheduled after a change or a restore, and none af
   await tap('English');
 });
 
-test('acceptance 11: without permission nothing is scheduled, and the hint leads to the settings', async () => {
+test('acceptance 11: without permission the reminder is off, and works once that is granted', async () => {
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await launch();
   await importExport(zipped(ONE, SMALL_FILES));
@@ -156,6 +160,72 @@ test('acceptance 11: without permission nothing is scheduled, and the hint leads
   expect(openSettings).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('button', { name: /^Export reminder\s*Off$/ })).toBeOnTheScreen();
   await scheduled([]);
+
+  await chooseReminder('Daily');
+  await scheduled([expect.objectContaining({ trigger: expect.objectContaining({ type: 'daily' }) })]);
+  expect(screen.getByRole('button', { name: /^Export reminder\s*Daily$/ })).toBeOnTheScreen();
+  expect(screen.queryByText("Notifications aren't allowed")).toBeNull();
+});
+
+test('a restore where notifications are refused says why the reminder is off', async () => {
+  const settings = { ...defaultSettings('en'), reminder: 'weekly' };
+  const options = { settings, password: '', crypto: nodeCrypto, pace: createPace() };
+  jest.useRealTimers();
+  offer({ name: 'b.fabackup', bytes: await createBackup(await databaseOf(on(ONE)), options) });
+  Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+
+  await launch();
+  await tap('Restore a backup');
+  await tap('Choose backup file');
+  await tap('Restore');
+  await see("Notifications aren't allowed");
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  await see('Reminder off');
+  await scheduled([]);
+});
+
+test('a dismissed share sheet is no failure, and nothing is claimed to be saved', async () => {
+  // expo-sharing resolves in the same way whether the file was taken or the sheet was dismissed.
+  const sheet = {};
+  shareAsync.mockImplementationOnce(() => new Promise((resolve) => (sheet.dismiss = resolve)));
+  const shareText = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+  await launch();
+  await importExport(zipped(ONE, SMALL_FILES));
+
+  await tap('Lists', 'tab');
+  for (const times of [1, 2]) {
+    await tap('Share list');
+    await tap('Text');
+    await waitFor(() => expect(shareText).toHaveBeenCalledTimes(times));
+  }
+
+  await tap('More', 'tab');
+  await tap('Backup');
+  await tap('Create backup');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1), PATIENCE);
+  await act(async () => sheet.dismiss());
+  await see(/^The app can't see whether you saved follower-analyzer-/);
+  expect(screen.queryByText(/created|didn't work/i)).toBeNull();
+});
+
+test('a failed query shows the crash screen, and Try again brings the data back', async () => {
+  const report = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const file = connect(join(phone.root, 'followers.db'));
+  await launch();
+  await importExport(zipped(ONE, SMALL_FILES));
+
+  await file.exec('ALTER TABLE cleanup_actions RENAME TO mislaid');
+  await act(async () => router.navigate('/cleanup'));
+  await see("That didn't work");
+  expect(screen.getByText(/^Nothing was lost.*no such table: cleanup_actions/s)).toBeOnTheScreen();
+
+  await file.exec('ALTER TABLE mislaid RENAME TO cleanup_actions');
+  await tap('Try again');
+  await screen.findByText(/^(In the queue|Follower history)$/, {}, PATIENCE);
+  await act(async () => router.navigate('/cleanup'));
+  await see('star');
+  report.mockRestore();
 });
 
 test('a database from a newer version gets its own screen', async () => {
