@@ -3,77 +3,95 @@ import dayjs from 'dayjs';
 
 import { isoWeekOf, periodsBetween } from '../../src/history/periods';
 import type { Sql } from '../../src/storage/database';
-import { latestStint, readAccount } from '../../src/storage/queries/accountDetail';
-import { listAccounts } from '../../src/storage/queries/accounts';
+import { findAccount, readAccount, readRenames } from '../../src/storage/queries/accountDetail';
+import { listAccounts, type ListedAccount } from '../../src/storage/queries/accounts';
 import { readOverview } from '../../src/storage/queries/overview';
-import type { Reason, Selection } from '../../src/storage/queries/selections';
-import { readCurve, readTimeline, readTrend } from '../../src/storage/queries/timeSeries';
+import type { ChangePart } from '../../src/storage/queries/selections';
+import { readCurve, readLifetime, readTrend } from '../../src/storage/queries/timeSeries';
 import { readSnapshots } from '../../src/storage/record/snapshots';
 import { toIso } from './importPick';
 
-type Change = { lost: string[]; gained: string[]; renamed: string[][]; unclear: string[] };
-type Weeks = Record<string, { lost: number | null; gained: number }>;
+type Change = Record<
+  'lost' | 'gained' | 'unclear' | 'back' | 'away' | 'youUnfollowed' | 'youBlocked',
+  string[]
+> & {
+  renamed: string[][];
+};
 type AccountReport = { name: string; formerNames: string[]; leftAfter: string | null; leftBy: string | null };
 
 type Report = {
   numbers: Record<'followers' | 'following' | 'mutual' | 'notFollowingBack', number | null> | null;
   lists: Record<string, string[]>;
   changes: Change[];
-  weeks: Weeks;
+  /** `lost` counts the losses that the week's exports show. It is all of them only in `weeksWithKnownLosses`. */
+  weeks: Record<string, { lost: number; gained: number }>;
+  weeksWithKnownLosses: string[];
   curve: Record<string, number>;
 };
 
-async function namesIn(sql: Sql, selection: Selection, reason?: Reason): Promise<string[]> {
-  const accounts = await listAccounts(sql, selection);
-  return accounts.flatMap((account) => (!reason || account.reason === reason ? [account.name] : [])).sort();
+function namesOf(
+  accounts: ListedAccount[],
+  fits: (account: ListedAccount) => boolean = () => true,
+): string[] {
+  return accounts
+    .filter(fits)
+    .map(({ name }) => name)
+    .sort();
 }
 
 async function changeAt(sql: Sql, position: number): Promise<Change> {
-  const renames = await sql.all<{ name: string; renamed_to: string }>(
-    'SELECT name, renamed_to FROM aliases WHERE position = ? ORDER BY name, renamed_to',
-    [position],
-  );
-  const left = await namesIn(sql, { kind: 'left', position });
+  const part = (kind: ChangePart): Promise<ListedAccount[]> =>
+    listAccounts(sql, { kind, from: position, to: position });
+  const left = await part('left');
+
   return {
-    lost: left.concat(await namesIn(sql, { kind: 'leftEarlier', position })).sort(),
-    gained: await namesIn(sql, { kind: 'gained', position }),
-    renamed: renames.map((rename) => [rename.name, rename.renamed_to]),
-    unclear: await namesIn(sql, { kind: 'unclear', position }),
+    lost: namesOf(left),
+    gained: namesOf(await part('gained')),
+    renamed: (await readRenames(sql, position)).map(({ from, to }) => [from, to]),
+    unclear: namesOf(await part('unclear')),
+    back: namesOf(await part('back')),
+    away: namesOf(await part('away')),
+    youUnfollowed: namesOf(left, ({ reason }) => reason === 'youUnfollowed'),
+    youBlocked: namesOf(left, ({ reason }) => reason === 'youBlocked'),
   };
 }
 
-async function weeks(sql: Sql): Promise<Weeks> {
-  const rows = (await readTrend(sql, 'week')).filter((row) => row.lost || row.gained).reverse();
-  return Object.fromEntries(
-    rows.map(({ start, lost, gained }) => {
-      const { year, week } = isoWeekOf(start);
-      return [`${year}-W${String(week).padStart(2, '0')}`, { lost, gained }];
-    }),
-  );
+function weekName(start: number): string {
+  const { year, week } = isoWeekOf(start);
+  return `${year}-W${String(week).padStart(2, '0')}`;
+}
+
+async function weeks(sql: Sql): Promise<Pick<Report, 'weeks' | 'weeksWithKnownLosses'>> {
+  const rows = (await readTrend(sql, 'week')).reverse();
+  const filled = rows.filter(({ lost, gained }) => lost || gained);
+
+  return {
+    weeks: Object.fromEntries(
+      filled.map(({ start, lost, gained }) => [weekName(start), { lost: lost?.count ?? 0, gained }]),
+    ),
+    weeksWithKnownLosses: rows
+      .filter(({ lost }) => lost && !lost.atLeast)
+      .map(({ start }) => weekName(start)),
+  };
 }
 
 async function curve(sql: Sql): Promise<Report['curve']> {
-  const timeline = await readTimeline(sql);
+  const snapshots = await readSnapshots(sql);
 
-  if (!timeline) {
+  if (snapshots.length === 0) {
     return {};
   }
 
-  const months = periodsBetween(
-    'month',
-    timeline.firstFollowerAt,
-    timeline.exports[timeline.exports.length - 1].at,
-  );
-  const counts = await readCurve(
-    sql,
-    timeline,
-    months.map((month) => month.end - 1),
-  );
-  return Object.fromEntries(months.map((month, i) => [dayjs.unix(month.start).format('YYYY-MM'), counts[i]]));
+  const { start, end } = await readLifetime(sql, snapshots);
+  const monthEnds = periodsBetween('month', start, end).map((month) => Math.min(month.end - 1, end));
+  const points = await readCurve(sql, snapshots, monthEnds);
+  return Object.fromEntries(points.map(({ at, count }) => [dayjs.unix(at).format('YYYY-MM'), count]));
 }
 
 export async function reportHistory(sql: Sql, windowDays: number): Promise<Report> {
   const overview = await readOverview(sql);
+  const notFollowingBack = await listAccounts(sql, { kind: 'notFollowingBack' });
+  const followUnfollow = await listAccounts(sql, { kind: 'followUnfollow', windowDays });
   const changes: Change[] = [];
 
   for (const { position } of (await readSnapshots(sql)).slice(1)) {
@@ -82,48 +100,42 @@ export async function reportHistory(sql: Sql, windowDays: number): Promise<Repor
 
   return {
     numbers: overview && {
-      followers: overview.followers,
-      following: overview.following,
-      mutual: overview.mutual,
+      followers: overview.followers.count,
+      following: overview.following.count,
+      mutual: overview.mutual.count,
       notFollowingBack: overview.notFollowingBack,
     },
     lists: {
-      notFollowingBack: await namesIn(sql, { kind: 'notFollowingBack' }),
-      youStillFollow: await namesIn(sql, { kind: 'youStillFollow' }),
-      followUnfollow: await namesIn(sql, { kind: 'followUnfollow', windowDays }, 'left'),
-      maybeFollowUnfollow: await namesIn(sql, { kind: 'followUnfollow', windowDays }, 'possiblyLeftEarly'),
-      ignored: await namesIn(sql, { kind: 'ignored' }),
+      notFollowingBack: namesOf(notFollowingBack, ({ section }) => section === 'main'),
+      notConfirmed: namesOf(notFollowingBack, ({ section }) => section === 'notConfirmed'),
+      youStillFollow: namesOf(await listAccounts(sql, { kind: 'youStillFollow' })),
+      followUnfollow: namesOf(followUnfollow, ({ section }) => section === 'main'),
+      maybeFollowUnfollow: namesOf(followUnfollow, ({ section }) => section === 'possibly'),
+      ignored: namesOf(await listAccounts(sql, { kind: 'ignored' })),
     },
     changes,
-    weeks: await weeks(sql),
+    ...(await weeks(sql)),
     curve: await curve(sql),
   };
 }
 
-/** The account that was last listed under this name, or else the one that last gave it up. */
 export async function reportAccount(
   sql: Sql,
   name: string,
   windowDays: number,
 ): Promise<AccountReport | null> {
-  const [found] = await sql.all<{ id: number }>(
-    `SELECT id, 0 AS former, (SELECT max(coalesce(last_seen, 1e9)) FROM follows WHERE account_id = id) AS seen
-     FROM accounts WHERE name = ?
-     UNION ALL SELECT account_id, 1, position FROM aliases WHERE name = ? ORDER BY former, seen DESC LIMIT 1`,
-    [name.toLowerCase(), name.toLowerCase()],
-  );
-  const account = found && (await readAccount(sql, found.id, windowDays));
+  const id = await findAccount(sql, name);
+  const account = id === undefined ? null : await readAccount(sql, id, windowDays);
 
   if (!account) {
     return null;
   }
 
-  const end = latestStint(account, 'followers')?.end;
-  const loss = end?.unclear ? null : end;
+  const span = account.loss && account.theirs?.end;
   return {
     name: account.name,
-    formerNames: [...new Set(account.renames.map((rename) => rename.from))],
-    leftAfter: loss ? toIso(loss.after) : null,
-    leftBy: loss ? toIso(loss.by) : null,
+    formerNames: account.formerNames.map((former) => former.name).reverse(),
+    leftAfter: span ? toIso(span.after) : null,
+    leftBy: span ? toIso(span.by) : null,
   };
 }

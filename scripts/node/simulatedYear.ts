@@ -1,7 +1,7 @@
 // Scores the history against a simulation's truth.
 import { exportFiles, exportName, fileInMemory } from '../../src/sample/inventedExport';
 import { Simulation, type Listing, type Person } from '../../src/sample/simulation';
-import { openDatabase } from '../../src/storage/database';
+import { openHistory } from '../../src/importing/openHistory';
 import { HOUR } from '../../src/utils/time';
 import { importPick } from './importPick';
 import { connect } from './platform';
@@ -52,7 +52,7 @@ export async function simulateExports(
 ): Promise<Record<'app' | 'plainDiff' | 'plainDiffUncut', Score>> {
   const simulation = new Simulation({ seed, people, start: START, years: 6, chances: CHANCES });
   const sql = connect();
-  const db = await openDatabase(sql);
+  const db = await openHistory(sql);
   const listings: Listing[] = [];
   const uncut: Listing[] = [];
 

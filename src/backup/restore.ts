@@ -2,12 +2,13 @@ import { ROW_TABLES, type BackupContents } from './contents';
 import { type Pace } from '../utils/pace';
 import { inCalls, inIdRanges, inOrder, insertRows, selectRows } from '../storage/bulk';
 import type { Database, Sql, SqlValue } from '../storage/database';
-import { replay } from '../importing/save';
+import { deriveAll } from '../importing/replay';
 import { clearAll } from '../storage/erase';
 import { insertSnapshot, readSnapshotRecords } from '../storage/record/snapshots';
 
 const TABLES = {
-  runs: { table: 'runs', columns: ['list', 'name', 'since', 'begins', 'ends'] },
+  runs: { table: 'runs', columns: ['list', 'name', 'since', 'first_position', 'end_position'] },
+  ownActions: { table: 'own_actions', columns: ['snapshot_id', 'action', 'name', 'at'] },
   marks: { table: 'marks', columns: ['id', 'ignored'] },
   anchors: { table: 'anchors', columns: ['mark_id', 'list', 'name', 'since'] },
   cleanupActions: { table: 'cleanup_actions', columns: ['mark_id', 'at_ms'] },
@@ -26,6 +27,7 @@ export async function dumpAll(sql: Sql, pace: Pace): Promise<Omit<BackupContents
   return {
     snapshots: await readSnapshotRecords(sql),
     runs: await rowsOf('runs'),
+    ownActions: await rowsOf('ownActions'),
     marks: await rowsOf('marks'),
     anchors: await rowsOf('anchors'),
     cleanupActions: await rowsOf('cleanupActions'),
@@ -49,6 +51,6 @@ export function restoreAll(db: Database, contents: BackupContents, pace: Pace): 
       );
     }
 
-    await replay(sql, pace.share(0.2, 1));
+    await deriveAll(sql, pace.share(0.2, 1));
   });
 }

@@ -1,22 +1,26 @@
 import * as z from 'zod';
 
 import { inBatches, type Pace } from '../utils/pace';
-import { Blocked } from './problems';
-import { UNDATED, type FollowList, type ListName } from './types';
+import { YEAR_2100 } from './limits';
+import { UNDATED, type FollowList } from './types';
 
 const text = z.string().nullish();
 const details = z.object({ href: text, value: text, timestamp: z.unknown().optional() });
 // Compiled, zod checks an entry ten times faster on an engine without a JIT.
-const entrySchema = z.compile(details.extend({ title: text, string_list_data: z.array(details).nullish() }));
+const entrySchema = z.compile(
+  details.extend({
+    title: text,
+    string_list_data: z.array(details).nullish(),
+    label_values: z.array(z.object({ label: text, value: text })).nullish(),
+  }),
+);
+type Entry = z.infer<typeof entrySchema>;
 
-const isEntry = z.validate.bind(null, entrySchema) as (
-  entry: unknown,
-) => entry is z.infer<typeof entrySchema>;
+const isEntry = z.validate.bind(null, entrySchema) as (entry: unknown) => entry is Entry;
 
 const LONGEST_NAME = 200;
 /** Control characters and half surrogates would not come back from the database as they went in. */
 const UNSTORABLE = /[\0-\x1f\ud800-\udfff]/u;
-const YEAR_2100 = 4_102_444_800;
 
 /** Tools that rewrite JSON turn times into text or milliseconds. Neither can be mistaken for anything else. */
 function toSecond(timestamp: unknown): number {
@@ -31,28 +35,10 @@ function nameInLink(href: string): string {
   return name === '_u' ? '' : name;
 }
 
-/**
- * The entries of a list file, or null if the file belongs to Threads. A list may be bare or wrapped,
- * and a list of one may come without its array.
- */
-export function parseListFile(bytes: Uint8Array, list: ListName, file: string): unknown[] | null {
-  let content: unknown;
-
-  try {
-    content = JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    throw new Blocked('damaged-json', file);
-  }
-
-  if (typeof content === 'object' && content !== null && !Array.isArray(content)) {
-    if (Object.keys(content).some((key) => key.startsWith('text_post_app'))) {
-      return null;
-    }
-
-    content = Reflect.get(content, `relationships_${list}`) ?? content;
-  }
-
-  return Array.isArray(content) ? content : [content];
+/** The labels are in the account's language, and the username comes last. */
+function nameInLabels(labels: Entry['label_values']): string | undefined {
+  const username = labels?.find(({ label }) => label === 'Username') ?? labels?.at(-1);
+  return username?.value?.trim();
 }
 
 /** Adds the readable entries to the list, and returns how many were malformed. */
@@ -69,7 +55,12 @@ export async function addEntries(list: FollowList, entries: unknown[], pace: Pac
       }
 
       const { value, href, timestamp } = entry.string_list_data?.[0] ?? entry;
-      const name = (value?.trim() || entry.title?.trim() || nameInLink(href ?? '')).toLowerCase();
+      const name = (
+        value?.trim() ||
+        nameInLabels(entry.label_values) ||
+        entry.title?.trim() ||
+        nameInLink(href ?? '')
+      ).toLowerCase();
 
       if (name === '' || name.length > LONGEST_NAME || UNSTORABLE.test(name)) {
         skipped++;

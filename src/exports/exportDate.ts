@@ -8,7 +8,8 @@ const DATED_NAMES = [
   /(20\d\d)-(\d\d)-(\d\d)/,
 ];
 
-function noonInNames(names: string[]): number | null {
+/** Noon UTC of the first day that the names state. */
+export function dateInNames(names: string[]): number | null {
   for (const pattern of DATED_NAMES) {
     for (const name of names) {
       const [, year, month, day] = pattern.exec(name) ?? [];
@@ -38,8 +39,8 @@ export function dateExport(
   entryTime: number | null,
   lists: PerList<ListFacts>,
   now: number,
-): Pick<ExportFacts, 'fileDate' | 'dateEstimated'> {
-  const noon = noonInNames(names);
+): Pick<ExportFacts, 'fileDate' | 'dateEstimated' | 'namedDate'> {
+  const noon = dateInNames(names);
   const newest = newestFollow(lists);
   let stated = noon;
 
@@ -52,5 +53,9 @@ export function dateExport(
     }
   }
 
-  return { fileDate: clampExportDate(stated ?? newest ?? now, lists, now), dateEstimated: stated === null };
+  return {
+    fileDate: clampExportDate(stated ?? newest ?? now, lists, now),
+    dateEstimated: stated === null,
+    namedDate: noon,
+  };
 }

@@ -8,7 +8,11 @@ import { LISTS, UNDATED, type ListFacts, type Pairs, type PerList } from './type
 const HASH_BATCH = 10_000;
 
 /** A follow dated over a day from now is a faulty entry, and must not date the whole export. */
-export async function describeList({ seconds }: Pairs, now: number, pace: Pace): Promise<ListFacts> {
+export async function describeList(
+  { seconds }: Pairs,
+  now: number,
+  pace: Pace,
+): Promise<Omit<ListFacts, 'skipped'>> {
   const latest = now + DAY;
   let oldest = latest;
   let newest = UNDATED;
@@ -29,11 +33,6 @@ export async function describeList({ seconds }: Pairs, now: number, pace: Pace):
   return newest === UNDATED
     ? { count: seconds.length, oldest: null, newest: null }
     : { count: seconds.length, oldest, newest };
-}
-
-export function countHeadStart(following: Pairs, oldestFollower: number | null): number {
-  const limit = (oldestFollower ?? 0) - 30 * DAY;
-  return following.seconds.filter((since) => since !== UNDATED && since < limit).length;
 }
 
 /** Newest first, then by name. Exports come newest first, so mostly only shared seconds need sorting. */

@@ -1,31 +1,58 @@
 import type { Problem } from './problems';
-import type { ListName } from './types';
+import type { ListName, SideListName } from './types';
 
-export type ListPath = { list: ListName; part: number; html: boolean; folder: string; baseName: string };
+export type ListPath = {
+  list: ListName | SideListName;
+  part: number;
+  html: boolean;
+  folder: string;
+  baseName: string;
+};
 
-const LIST_FILE = /^(followers|following)(?:_(\d+))?(?: ?\(\d+\))*\.(json|html?)$/i;
+const LIST_FILE = /^(followers|following)(?:_(\d+))?\.(json|html?)$/;
+const SIDE_LIST_FILE = /^(?:recently_(unfollowed)|blocked)_(?:profiles|accounts)\.json$/;
+
+// How browsers, phones and desktops mark a copy, in the app's six languages.
+const COPY = '(?:copy|kopie|kopia|c(?:o|ó|o\u0301)pia)';
+const COPY_PREFIX = new RegExp(`^(?:${COPY}(?: \\(\\d+\\))?(?: (?:of|von|de|di|pliku))? )+`);
+const COPY_SUFFIX = new RegExp(` ?\\(\\d+\\)|[ -]\\d+|[ _–—-]+\\(?${COPY}\\)?`, 'g');
+const ADDED_ENDING = /(\.json|\.html?)(?:\.json|\.txt)+$/;
+
 /** Threads and Facebook keep files of the same names in these folders. */
 const OTHER_FOLDER = /(^|\/)(__macosx\/.*|threads|connections\/followers|friends_and_followers)$/;
 const FACEBOOK = /(^|\/)facebook-|your_facebook_activity|connections\/(followers|friends)\/|friends_and_/i;
 const MEDIA = /(^|\/)(media|your_instagram_activity|messages)\//i;
+const LONGEST_FILE_NAME = 255;
+
+function withoutCopyMarks(baseName: string): string {
+  const name = baseName.slice(0, LONGEST_FILE_NAME).toLowerCase();
+  return name.replace(COPY_PREFIX, '').replace(COPY_SUFFIX, '').replace(ADDED_ENDING, '$1');
+}
 
 export function parseListPath(path: string): ListPath | null {
   const folders = path.split(/[\\/]/).filter((segment) => segment !== '' && segment !== '.');
   const baseName = folders.pop() ?? '';
-  const match = LIST_FILE.exec(baseName);
   const folder = folders.join('/').toLowerCase();
 
-  if (!match || OTHER_FOLDER.test(folder)) {
+  if (OTHER_FOLDER.test(folder)) {
     return null;
   }
 
-  return {
-    list: match[1].toLowerCase() === 'followers' ? 'followers' : 'following',
-    part: Number(match[2] ?? 1),
-    html: match[3].toLowerCase() !== 'json',
-    folder,
-    baseName,
-  };
+  const name = withoutCopyMarks(baseName);
+  const main = LIST_FILE.exec(name);
+
+  if (main) {
+    const list = main[1] === 'followers' ? 'followers' : 'following';
+    return { list, part: Number(main[2] ?? 1), html: main[3] !== 'json', folder, baseName };
+  }
+
+  const side = SIDE_LIST_FILE.exec(name);
+  return side && { list: side[1] ? 'unfollowed' : 'blocked', part: 1, html: false, folder, baseName };
+}
+
+/** A picked file that seems to be one of the two lists, under a name that does not say which part it is. */
+export function isRenamedList(fileName: string): boolean {
+  return /^(?!\._|.*hashtags).*follow(ers|ing).*\.(json|txt)$/i.test(fileName);
 }
 
 /** A quick filter for a large directory. A list's path passes even with one byte damaged. */
@@ -51,7 +78,7 @@ export function resemblesPart(path: string, listPath: string): boolean {
   return differences <= 4;
 }
 
-/** Says what a pick without lists seems to be, from the picked files' names and some paths inside them. */
+/** Says what a picked file without lists seems to be, from its name and some paths inside it. */
 export function guessContents(fileNames: string[], innerPaths: string[]): Problem['kind'] {
   const paths = innerPaths.map((path) => path.replace(/\\/g, '/'));
 

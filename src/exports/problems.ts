@@ -4,6 +4,7 @@ const BLOCKER_CODES = {
   facebook: 'not-an-export',
   'media-only': 'not-an-export',
   'nested-zip': 'not-an-export',
+  'renamed-list': 'not-an-export',
   html: 'html',
   'missing-followers': 'missing-followers',
   'missing-following': 'missing-following',
@@ -14,6 +15,7 @@ const BLOCKER_CODES = {
   unreadable: 'damaged',
   'unknown-layout': 'unknown-layout',
   'several-accounts': 'several-accounts',
+  'different-copies': 'several-accounts',
   'too-large': 'too-large',
 } as const;
 

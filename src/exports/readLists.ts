@@ -1,22 +1,21 @@
 import type { Pace } from '../utils/pace';
-import { addEntries, parseListFile } from './entries';
+import { addEntries } from './entries';
 import type { ListFile } from './findLists';
-import { MAX_ENTRIES, MAX_LIST_FILE_BYTES, MAX_PARTS, MAX_TOTAL_BYTES } from './limits';
+import { MAX_ENTRIES, MAX_PARTS, MAX_TOTAL_BYTES } from './limits';
+import { readEntries } from './listFile';
 import { Blocked } from './problems';
-import { withSource } from './source';
-import { LISTS, perList, type FollowList, type PerList } from './types';
-import { readZipEntry } from './zipEntry';
+import { emptyList, LISTS, perList, type FollowList, type PerList } from './types';
 
-type ReadLists = {
-  lists: PerList<FollowList>;
+type ListSoFar = {
+  list: FollowList;
   /** The number of entries in each part, by part number. */
-  partSizes: PerList<Map<number, number>>;
+  partSizes: Map<number, number>;
   skipped: number;
 };
 
 const ZIP_OWNER = /^instagram-([^-]+)-\d{4}-/i;
 
-function checkOneExport(files: ListFile[]): void {
+function checkOneAccount(files: ListFile[]): void {
   const zipped = files.filter((file) => file.entry);
   const folders = new Set(zipped.map((file) => file.folder));
   const owners = new Set(zipped.flatMap((file) => ZIP_OWNER.exec(file.picked.name)?.[1] ?? []));
@@ -42,69 +41,71 @@ function checkParts(parts: PerList<number[]>): void {
   }
 }
 
-function readEntries(file: ListFile, pace: Pace): Promise<unknown[] | null> {
-  return withSource(file.picked, async (source) => {
-    const bytes = file.entry
-      ? await readZipEntry(source, file.entry, pace)
-      : await source.bytes(0, file.size);
-    return parseListFile(bytes, file.list, file.baseName);
-  });
+function checkSize(files: ListFile[]): void {
+  const totalBytes = files.reduce((sum, file) => sum + (file.entry?.size ?? 0), 0);
+
+  if (totalBytes > MAX_TOTAL_BYTES || files.some((file) => file.part > MAX_PARTS)) {
+    throw new Blocked('too-large');
+  }
+}
+
+/** A part that was picked twice is harmless. Two different ones come from two exports. */
+async function checkCopy(soFar: ListSoFar, file: ListFile, entries: unknown[], pace: Pace): Promise<void> {
+  const { seconds, indexOf } = soFar.list;
+  const copy = emptyList();
+  await addEntries(copy, entries, pace);
+
+  const isKnown = (name: string, i: number): boolean => seconds[indexOf.get(name) ?? -1] === copy.seconds[i];
+
+  if (entries.length !== soFar.partSizes.get(file.part) || !copy.names.every(isKnown)) {
+    throw new Blocked('different-copies', file.baseName);
+  }
+}
+
+async function addPart(soFar: ListSoFar, file: ListFile, entries: unknown[], pace: Pace): Promise<void> {
+  if (soFar.partSizes.has(file.part)) {
+    return checkCopy(soFar, file, entries, pace);
+  }
+
+  const skipped = await addEntries(soFar.list, entries, pace);
+
+  if (skipped > 0 && skipped === entries.length) {
+    throw new Blocked('unknown-layout', file.baseName);
+  }
+
+  soFar.skipped += skipped;
+  soFar.partSizes.set(file.part, entries.length);
 }
 
 /** Reads the JSON list files, one in memory at a time. */
-export async function readLists(files: ListFile[], pace: Pace): Promise<ReadLists> {
-  checkOneExport(files);
-  checkParts(perList((list) => files.filter((file) => file.list === list).map((file) => file.part)));
-  const totalBytes = files.reduce((sum, file) => sum + file.size, 0);
-  const tooLarge = files.some((file) => file.size > MAX_LIST_FILE_BYTES || file.part > MAX_PARTS);
+export async function readLists(parts: PerList<ListFile[]>, pace: Pace): Promise<PerList<ListSoFar>> {
+  const files = [...parts.followers, ...parts.following];
+  checkOneAccount(files);
+  checkParts(perList((list) => parts[list].map((file) => file.part)));
+  checkSize(files);
 
-  if (tooLarge || totalBytes > MAX_TOTAL_BYTES) {
-    throw new Blocked('too-large');
-  }
-
-  const lists = perList((): FollowList => ({ names: [], seconds: [], indexOf: new Map() }));
-  const partSizes = perList(() => new Map<number, number>());
-  let skipped = 0;
+  const read = perList((): ListSoFar => ({ list: emptyList(), partSizes: new Map(), skipped: 0 }));
   let entryCount = 0;
-  let bytesDone = 0;
+  let filesDone = 0;
 
-  for (const file of files) {
-    const filePace = pace.share(bytesDone / totalBytes, (bytesDone + file.size) / totalBytes);
-    bytesDone += file.size;
-    const entries = await readEntries(file, filePace.share(0, 0.8));
+  for (const list of LISTS) {
+    for (const file of parts[list]) {
+      const filePace = pace.share(filesDone / files.length, ++filesDone / files.length);
+      const entries = await readEntries(file, filePace.share(0, 0.8));
+      await filePace.rest(0.9);
+      entryCount += entries?.length ?? 0;
 
-    if (!entries) {
-      continue;
+      if (entryCount > MAX_ENTRIES) {
+        throw new Blocked('too-large');
+      }
+
+      if (entries) {
+        await addPart(read[list], file, entries, filePace.share(0.9, 1));
+      }
     }
-
-    await filePace.rest(0.9);
-    entryCount += entries.length;
-
-    if (entryCount > MAX_ENTRIES) {
-      throw new Blocked('too-large');
-    }
-
-    const list = lists[file.list];
-    const sizeOfTwin = partSizes[file.list].get(file.part);
-    const namesBefore = list.names.length;
-    const malformed = await addEntries(list, entries, filePace.share(0.9, 1));
-
-    if (malformed > 0 && malformed === entries.length) {
-      throw new Blocked('unknown-layout', file.baseName);
-    }
-
-    if (sizeOfTwin === undefined) {
-      skipped += malformed;
-    }
-    // A part that was picked twice is harmless. Two different ones come from two exports.
-    else if (sizeOfTwin !== entries.length || list.names.length > namesBefore) {
-      throw new Blocked('several-accounts');
-    }
-
-    partSizes[file.list].set(file.part, entries.length);
   }
 
   // A loose file may have turned out to be Threads'.
-  checkParts(perList((list) => [...partSizes[list].keys()]));
-  return { lists, partSizes, skipped };
+  checkParts(perList((list) => [...read[list].partSizes.keys()]));
+  return read;
 }

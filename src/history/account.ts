@@ -1,5 +1,5 @@
 import type { ListName } from '../exports/types';
-import type { Account, Follow } from './types';
+import type { Account, EndedFollow, Follow } from './types';
 
 export function isDeletedName(name: string): boolean {
   return name.startsWith('__deleted__');
@@ -9,13 +9,27 @@ export function isListed(follow: Follow): boolean {
   return follow.lastSeen === null;
 }
 
+/** A follow stands while it is listed or carried. */
+export function stands(follow: Follow | undefined): boolean {
+  return follow?.endedBy === null;
+}
+
+export function hasEnded(follow: Follow): follow is EndedFollow {
+  return follow.endedBy !== null;
+}
+
+/** The one definition of a loss: a follower's follow that has certainly ended. */
+export function isLoss(follow: Follow | undefined): follow is EndedFollow & { unclear: false } {
+  return follow?.list === 'followers' && follow.endedBy !== null && !follow.unclear;
+}
+
 export function isDeleted({ follows }: Account): boolean {
   let deleted = false;
 
-  for (let i = 0; i < follows.length; i++) {
+  for (let i = follows.length - 1; i >= 0; i--) {
     if (isDeletedName(follows[i].name)) {
       deleted = true;
-    } else if (follows[i].lastSeen === null) {
+    } else if (isListed(follows[i])) {
       return false;
     }
   }
@@ -31,8 +45,31 @@ export function followsIn(account: Account, list: ListName): Follow[] {
   return account.follows.filter((follow) => follow.list === list);
 }
 
+/** The account's latest follow in a list. No earlier one stands. */
+export function latestIn({ follows }: Account, list: ListName): Follow | undefined {
+  for (let i = follows.length - 1; i >= 0; i--) {
+    if (follows[i].list === list) {
+      return follows[i];
+    }
+  }
+
+  return undefined;
+}
+
 export function listedIn(account: Account, list: ListName): Follow | undefined {
-  return account.follows.find((follow) => follow.list === list && isListed(follow));
+  const follow = latestIn(account, list);
+  return follow && isListed(follow) ? follow : undefined;
+}
+
+/** The follow that the same account began next in the same list. */
+export function nextFollow(follow: Follow): Follow | undefined {
+  const { follows } = follow.account;
+  return follows.slice(follows.lastIndexOf(follow) + 1).find((other) => other.list === follow.list);
+}
+
+/** Latest first, and without the name that it has again now. */
+export function formerNames({ name, renames }: Account): string[] {
+  return [...new Set(renames.map((rename) => rename.from).reverse())].filter((former) => former !== name);
 }
 
 /** Breaks ties, so that the order of an export's entries never decides anything. */

@@ -1,54 +1,86 @@
 import { UNDATED, type ListName, type Pairs } from '../exports/types';
 import { inBatches, type Pace } from '../utils/pace';
-import { followsIn, isListed, otherList } from './account';
-import { coveredFrom } from './coverage';
-import { releaseListed, resume } from './identity';
+import { isListed, latestIn, otherList } from './account';
+import type { Matches } from './claims';
+import { covers } from './coverage';
+import { releaseListed } from './identity';
 import type { Ledger } from './ledger';
-import type { Matches } from './matching';
-import { Arrival, type ArrivalKind, type Follow, type JudgedSnapshot, type Snapshot } from './types';
+import {
+  Arrival,
+  type ArrivalKind,
+  type Follow,
+  type Gap,
+  type JudgedSnapshot,
+  type Snapshot,
+} from './types';
 
-type Arrivals = {
-  list: ListName;
-  appeared: Pairs;
-  matches: Matches;
-  snapshot: Snapshot;
-  earlier: JudgedSnapshot[];
-};
+type Arrivals = { list: ListName; added: Pairs; matches: Matches; earlier: JudgedSnapshot[] };
 
-/** A follow from before this second would have been in an earlier export, had it not been away or out of range. */
-function newFrom(earlier: JudgedSnapshot[], list: ListName): number {
-  if (earlier.length === 0) {
-    return Infinity;
+/** Newcomers that no second can tell from a renamed follow. */
+export type Unplaced = { undated: Follow[]; anyEarlier: boolean };
+
+export const NO_GAPS: readonly Gap[] = [];
+
+/** Says how a follow that is first seen at this second entered the history. */
+function arrivalRule(earlier: JudgedSnapshot[], list: ListName): (since: number) => ArrivalKind {
+  const previous = earlier.at(-1);
+
+  if (!previous) {
+    return (since) => (since === UNDATED ? Arrival.undated : Arrival.earlier);
   }
 
-  const newest = (of: ListName): number => Math.max(...earlier.map((snapshot) => snapshot[of].newest ?? 0));
-  return newest(list) || newest(otherList(list));
+  const newestIn = (of: ListName): number => Math.max(...earlier.map((snapshot) => snapshot[of].newest ?? 0));
+  const newestSeen = newestIn(list) || newestIn(otherList(list));
+
+  return (since) => {
+    const wasCovered = covers(previous.range[list], since);
+
+    if (since === UNDATED) {
+      return wasCovered ? Arrival.new : Arrival.undated;
+    }
+
+    // An older follow would have been in an earlier export, had it not been away or out of range.
+    const isNew = since >= newestSeen && (wasCovered || since > previous.exportedAt);
+    return isNew ? Arrival.new : Arrival.earlier;
+  };
 }
 
-/** Without a date on one side, the name alone joins two follows, unless the new one began after a loss. */
+/** Without a date on one side, the name alone joins two follows, unless the new one began after an end. */
 function continuesByName(follow: Follow, since: number, earlier: JudgedSnapshot[]): boolean {
   if (follow.lastSeen === null || (since !== UNDATED && follow.since !== UNDATED)) {
     return false;
   }
 
-  return follow.endedBy === null || since <= earlier[follow.lastSeen - 1].exportedAt;
+  return since <= earlier[follow.lastSeen - 1].exportedAt;
 }
 
 /** Where a follow enters the curve and the trend: at its own second, or else at the export that shows it. */
-export function beginningOf({ since, arrival, firstSeen }: Follow, snapshots: Snapshot[]): number {
+export function startOf({ since, arrival, firstSeen }: Follow, snapshots: Snapshot[]): number {
   const { exportedAt } = snapshots[firstSeen - 1];
   return since === UNDATED || since > exportedAt || arrival === Arrival.unclear ? exportedAt : since;
 }
 
-/** Enters the appeared pairs that continue no follow by their second. */
-export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace): Promise<void> {
-  const { list, appeared, snapshot, earlier } = arrivals;
-  const { position } = snapshot;
+/** Whether the trend counts the follow as new, in the period of its own second. */
+export function hasOwnStart({ since, arrival }: Follow): boolean {
+  return since !== UNDATED && (arrival === Arrival.earlier || arrival === Arrival.new);
+}
+
+/** Enters the added pairs that continue no follow by their second. */
+export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace): Promise<Unplaced> {
+  const { list, added, earlier } = arrivals;
+  const position = earlier.length + 1;
   const matches = arrivals.matches[list];
-  const firstNewSecond = newFrom(earlier, list);
-  const previous = earlier.at(-1);
-  const undatedArrival =
-    previous && coveredFrom(previous, previous, list) === UNDATED ? Arrival.new : Arrival.undated;
+  const arrivalAt = arrivalRule(earlier, list);
+  const unplaced: Unplaced = { undated: [], anyEarlier: false };
+
+  function continueByName(follow: Follow, name: string, since: number): void {
+    if (since !== UNDATED) {
+      follow.since = since;
+      ledger.noteSecond(follow);
+    }
+
+    ledger.relist(follow, name, position);
+  }
 
   function add(name: string, since: number): void {
     const match = matches.get(name);
@@ -58,39 +90,28 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
     }
 
     const holder = ledger.holder(name);
-    const last = holder && followsIn(holder, list).at(-1);
+    const last = holder && latestIn(holder, list);
 
     if (last && continuesByName(last, since, earlier)) {
-      if (since !== UNDATED) {
-        last.since = since;
-      }
-
-      return resume(ledger, last, name);
+      return continueByName(last, name, since);
     }
 
     const followedAgain =
       last !== undefined && !isListed(last) && last.endedBy === null && since > last.since;
-    let arrival: ArrivalKind = since >= firstNewSecond || followedAgain ? Arrival.new : Arrival.earlier;
+    const arrival = followedAgain ? Arrival.new : arrivalAt(since);
 
-    if (since === UNDATED) {
-      arrival = undatedArrival;
-    }
-
-    if (match === 'unclear') {
-      arrival = Arrival.unclear;
-    }
-
-    const account = holder ?? ledger.create(name);
     const follow: Follow = {
-      account,
+      account: holder ?? ledger.create(name),
       list,
       since,
       name,
-      arrival,
+      arrival: match === 'unclear' ? Arrival.unclear : arrival,
       firstSeen: position,
       lastSeen: null,
       endedBy: null,
       unclear: false,
+      gaps: NO_GAPS,
+      explanation: null,
     };
 
     if (holder) {
@@ -99,12 +120,21 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
     }
 
     // `push` would reserve room for many follows in every account.
-    account.follows = holder ? holder.follows.concat(follow) : [follow];
+    follow.account.follows = holder ? holder.follows.concat(follow) : [follow];
+    ledger.noteSecond(follow);
+
+    if (since === UNDATED) {
+      unplaced.undated.push(follow);
+    } else if (arrival === Arrival.earlier) {
+      unplaced.anyEarlier = true;
+    }
   }
 
-  await inBatches(appeared.names.length, pace, (from, to) => {
+  await inBatches(added.names.length, pace, (from, to) => {
     for (let i = from; i < to; i++) {
-      add(appeared.names[i], appeared.seconds[i]);
+      add(added.names[i], added.seconds[i]);
     }
   });
+
+  return unplaced;
 }

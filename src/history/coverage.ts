@@ -1,79 +1,114 @@
-import { UNDATED, type ExportFacts, type ListName } from '../exports/types';
-import { wholeDaysBetween } from '../utils/time';
-import type { Coverage, CutSign, JudgedSnapshot, Snapshot } from './types';
+// What an export can prove, once the user has answered or not. The check report and the stored history
+// both get it from `judgeCoverage`.
+import { perList, UNDATED, type ListFacts, type ListName, type PerList } from '../exports/types';
+import {
+  doubtEnd,
+  doubtStart,
+  followsGoBeyond,
+  isTooSmallToJudge,
+  type JudgedExport,
+  type OutlinedExport,
+} from './doubt';
+import { extremesOf } from './outline';
+import type { Answer, Coverage, DoubtCause, Extremes, Range } from './types';
 
-type DatedExport = ExportFacts & Pick<Snapshot, 'exportedAt' | 'allTime'>;
+const UNCUT: Range = { from: null, to: null };
+/** The start of a range that covers nothing. */
+const NEVER = Number.MAX_SAFE_INTEGER;
 
-/** Until then, a date range cut the following list too. */
-const OCTOBER_2025 = Date.UTC(2025, 9, 1) / 1000;
-const YEAR_DAYS = 366;
-const MANY_FOLLOWERS = 20;
-const TELLING_HEAD_START = 10;
-
-function cutSigns(current: DatedExport, wasComplete: boolean, standing: number[]): CutSign[] {
-  const { count, oldest } = current.followers;
-  const age = (since: number): number => wholeDaysBetween(since, current.exportedAt);
-  const reach = oldest === null ? 0 : age(oldest);
-  const older =
-    count === 0 ? standing : standing.filter((since) => since !== UNDATED && since < (oldest ?? 0));
-  const overAYear = (since: number): boolean => since !== UNDATED && age(since) > YEAR_DAYS;
-  const signs: CutSign[] = [];
-
-  if (older.length >= 5 || (older.filter(overAYear).length >= 2 && reach <= YEAR_DAYS)) {
-    signs.push('older-followers-gone');
+/** An undated follow could lie anywhere, so only an uncut list covers it. */
+export function covers({ from, to }: Range, since: number): boolean {
+  if (since === UNDATED) {
+    return from === null && to === null;
   }
 
-  if (!wasComplete || older.length > 0) {
-    if (current.headStart >= TELLING_HEAD_START && (count >= MANY_FOLLOWERS || reach <= YEAR_DAYS)) {
-      signs.push('following-starts-earlier');
-    }
-
-    const oneOrThreeYears = (reach >= 300 && reach <= YEAR_DAYS) || (reach >= 1066 && reach <= 1097);
-
-    if (current.exportedAt < OCTOBER_2025 && count >= MANY_FOLLOWERS && oneOrThreeYears) {
-      signs.push('round-range');
-    }
-  }
-
-  if (current.endsOnFullPart) {
-    signs.push('full-last-part');
-  }
-
-  return signs;
+  return (from === null || since >= from) && (to === null || since <= to);
 }
 
-/**
- * `standing` has the seconds of followers that stood after the previous export. It must hold those
- * older than this export's oldest, and may leave out any others.
- */
-export function judgeCoverage(
-  current: DatedExport,
-  previous: JudgedSnapshot | undefined,
-  standing: number[],
-): Coverage {
+/** The yes to the question that this doubt raises. "I chose All time" says nothing of a missing file. */
+export function confirmationOf(doubt: DoubtCause): Answer {
+  return doubt === 'missingFile' ? 'allFiles' : 'allTime';
+}
+
+/** An export in doubt without an answer counts as cut, and the app asks. */
+export function needsAnswer({ partial, answer }: Pick<JudgedExport, 'partial' | 'answer'>): boolean {
+  return partial && answer !== 'notSure';
+}
+
+function cutRange({ oldest, newest }: ListFacts, atStart: boolean, atEnd: boolean): Range {
+  return { from: atStart ? (oldest ?? NEVER) : null, to: atEnd ? (newest ?? UNDATED) : null };
+}
+
+function cutRanges(current: OutlinedExport, atStart: boolean, atEnd: boolean): PerList<Range> {
+  const followers = cutRange(current.followers, atStart, atEnd);
+
+  // A part can end in the middle of a shared second.
+  if (current.endsOnFullPart && followers.from !== null) {
+    followers.from++;
+  }
+
+  // Since October 2025 a date range leaves the following list whole, which shows where it goes further.
+  const followingIsWhole =
+    followsGoBeyond(current, 'oldest') || (!atStart && followsGoBeyond(current, 'newest'));
+  return { followers, following: followingIsWhole ? UNCUT : cutRange(current.following, atStart, atEnd) };
+}
+
+function standingAfter(current: OutlinedExport, range: Range, previous: JudgedExport | undefined): Extremes {
+  const standingAt = (edge: keyof Extremes): number[] => {
+    const carried = previous?.standing[edge].filter((since) => !covers(range, since)) ?? [];
+    return extremesOf([...current.outline.followers[edge], ...carried])[edge];
+  };
+  return { oldest: standingAt('oldest'), newest: standingAt('newest') };
+}
+
+/** An entry that has become unreadable may be any of the follows that the export drops. */
+export function hasMoreSkipped(
+  current: PerList<ListFacts>,
+  earlier: PerList<ListFacts>,
+  list: ListName,
+): boolean {
+  return current[list].skipped > earlier[list].skipped;
+}
+
+export function judgeCoverage(current: OutlinedExport, earlier: JudgedExport[]): Coverage {
+  const previous = earlier.at(-1);
+  const startDoubt = doubtStart(current, earlier);
+  const endDoubt = doubtEnd(current, earlier);
+  const doubt = startDoubt ?? endDoubt;
+
+  const partial = doubt !== null && current.answer !== confirmationOf(doubt) && current.answer !== 'allFiles';
+  const range = partial ? cutRanges(current, startDoubt !== null, endDoubt !== null) : perList(() => UNCUT);
+
+  function reachesBack(list: ListName): boolean {
+    const { from, to } = range[list];
+    return to === null && (from === null || (previous !== undefined && from <= previous.exportedAt));
+  }
+
+  function isComplete(list: ListName): boolean {
+    return covers(range[list], UNDATED) || (reachesBack(list) && previous?.complete[list] === true);
+  }
+
   const { oldest } = current.followers;
-  const signs = cutSigns(current, previous?.complete ?? false, standing);
-  const partial = signs.length > 0 && !current.allTime;
-  const bridgesGap = previous !== undefined && oldest !== null && oldest <= previous.exportedAt;
   return {
-    signs,
+    doubt,
     partial,
-    complete: !partial || (bridgesGap && previous.complete),
-    startsLater: !partial && oldest !== null && oldest > (previous?.followers.oldest ?? oldest),
+    range,
+    complete: perList(isComplete),
+    checked: !partial && !(previous && hasMoreSkipped(current, previous, 'followers')),
+    reachesBack: reachesBack('followers'),
+    startsLater: doubt === null && oldest !== null && oldest > (previous?.followers.oldest ?? oldest),
+    tooSmallToJudge: isTooSmallToJudge(current, earlier),
+    standing: standingAfter(current, range.followers, previous),
   };
 }
 
-/** The earliest second whose absence from this export's list means something. */
-export function coveredFrom(current: ExportFacts, coverage: Coverage, list: ListName): number {
-  if (!coverage.partial) {
-    return UNDATED;
+/** Judges exports that stand in date order. */
+export function judgeInOrder<T extends OutlinedExport>(exports: T[]): (T & Coverage)[] {
+  const judged: (T & Coverage)[] = [];
+
+  for (const current of exports) {
+    judged.push({ ...current, ...judgeCoverage(current, judged) });
   }
 
-  if (list === 'following' && current.headStart >= TELLING_HEAD_START) {
-    return UNDATED;
-  }
-
-  // A part can end in the middle of a shared second.
-  const margin = list === 'followers' && current.endsOnFullPart ? 1 : 0;
-  return (current[list].oldest ?? Infinity) + margin;
+  return judged;
 }

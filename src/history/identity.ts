@@ -1,33 +1,38 @@
 // Follows are joined into accounts by name. These mend the joins that a later export proves wrong.
-import { followsIn, isDeletedName, listedIn, otherList } from './account';
+import { isDeletedName, isListed, latestIn, nextFollow, otherList } from './account';
 import type { Ledger } from './ledger';
-import type { Account, Follow } from './types';
+import type { Account, Follow, Rename } from './types';
 
 function move(ledger: Ledger, follows: Follow[], to: Account): void {
   for (const follow of follows) {
     const from = follow.account;
+    ledger.revise(from);
     from.follows = from.follows.filter((other) => other !== follow);
     follow.account = to;
     ledger.indexName(to, follow.name);
-    ledger.touch(from);
   }
 
-  to.follows = [...to.follows, ...follows].sort((a, b) => a.firstSeen - b.firstSeen);
-  ledger.touch(to);
+  to.follows = [...to.follows, ...follows];
+  ledger.revise(to);
 }
 
 /** An old follow is back, so it never broke, and later follows under its name were someone else's. */
 export function splitOffSuccessor(ledger: Ledger, returned: Follow): void {
   const { account } = returned;
-  const next = followsIn(account, returned.list).find((follow) => follow.firstSeen > returned.firstSeen);
+  const next = nextFollow(returned);
 
   if (!next) {
     return;
   }
 
   const successor = ledger.create(account.name);
-  const later = account.follows.filter((follow) => follow.firstSeen >= next.firstSeen);
+  const later = account.follows.filter((follow, seq) =>
+    follow.list === returned.list
+      ? seq > account.follows.indexOf(returned)
+      : follow.firstSeen >= next.firstSeen,
+  );
   move(ledger, later, successor);
+
   successor.renames = account.renames.filter((rename) => rename.position > next.firstSeen);
   account.renames = account.renames.filter((rename) => rename.position <= next.firstSeen);
   account.name = successor.renames[0]?.from ?? account.name;
@@ -36,43 +41,47 @@ export function splitOffSuccessor(ledger: Ledger, returned: Follow): void {
 
 /** An account is listed once in a list. A follow still listed under its former name is someone else's. */
 export function releaseListed(ledger: Ledger, account: Account, list: Follow['list']): void {
-  const stale = listedIn(account, list);
+  const stale = latestIn(account, list);
 
-  if (stale) {
+  if (stale && isListed(stale)) {
     move(ledger, [stale], ledger.create(stale.name));
   }
-}
-
-/** Lists a known follow again, under this name. */
-export function resume(ledger: Ledger, follow: Follow, name: string): void {
-  releaseListed(ledger, follow.account, follow.list);
-  ledger.relist(follow, name);
 }
 
 /** `renamed` has just given its account a name that the other list already knew as another account's. */
 export function mergeNamesake(ledger: Ledger, renamed: Follow): void {
   const { account, list } = renamed;
+  const twin = ledger.listed(otherList(list), account.name);
+  const namesake = twin?.account;
 
-  if (renamed.name !== account.name) {
-    return;
-  }
-
-  const namesake = ledger.listed(otherList(list), account.name)?.account;
-
-  if (!namesake || namesake === account || namesake.name !== account.name) {
+  if (
+    renamed.name !== account.name ||
+    !twin ||
+    !namesake ||
+    namesake === account ||
+    namesake.name !== account.name
+  ) {
     return;
   }
 
   releaseListed(ledger, account, otherList(list));
   releaseListed(ledger, namesake, list);
+
   const known = account.renames.map(({ from, to }) => `${from} ${to}`);
   const added = namesake.renames.filter(({ from, to }) => !known.includes(`${from} ${to}`));
   account.renames = [...added, ...account.renames].sort((a, b) => a.position - b.position);
+
   move(ledger, namesake.follows, account);
+
+  // The two listed follows stay the latest of their lists.
+  const past = account.follows
+    .filter((follow) => !isListed(follow))
+    .sort((a, b) => a.firstSeen - b.firstSeen);
+  account.follows = [...past, twin, renamed];
 }
 
 /** A deleted account keeps its last name, and neither deletion nor its undoing counts as a rename. */
-export function rename(ledger: Ledger, follow: Follow, oldNameSeen: number, position: number): void {
+export function rename(ledger: Ledger, follow: Follow, evidence: Omit<Rename, 'from' | 'to'>): void {
   const { account, name } = follow;
 
   if (isDeletedName(name) || name === account.name) {
@@ -80,9 +89,9 @@ export function rename(ledger: Ledger, follow: Follow, oldNameSeen: number, posi
   }
 
   if (!isDeletedName(account.name)) {
-    account.renames = [...account.renames, { from: account.name, to: name, oldNameSeen, position }];
+    account.renames = [...account.renames, { from: account.name, to: name, ...evidence }];
   }
 
   account.name = name;
-  ledger.touch(account);
+  ledger.revise(account);
 }

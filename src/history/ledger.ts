@@ -1,9 +1,31 @@
 import { perList, UNDATED, type ListName } from '../exports/types';
-import { byLatestListing, isDeleted, isListed, listedIn } from './account';
+import { forEachPaced, type Pace } from '../utils/pace';
+import { byLatestListing, isDeleted, isListed, latestIn, listedIn } from './account';
 import type { Account, Follow, Rename } from './types';
 
 const NO_RENAMES: readonly Rename[] = [];
-const NO_ACCOUNTS: readonly Account[] = [];
+
+/** A map to several values. Most keys have one, which needs no array. */
+class Index<Key, Value extends object> {
+  private readonly map = new Map<Key, Value | Value[]>();
+
+  add(key: Key, value: Value): void {
+    if (!this.map.has(key)) {
+      this.map.set(key, value);
+    } else if (!this.get(key).includes(value)) {
+      this.map.set(key, [...this.get(key), value]);
+    }
+  }
+
+  has(key: Key): boolean {
+    return this.map.has(key);
+  }
+
+  get(key: Key): Value[] {
+    const found = this.map.get(key) ?? [];
+    return Array.isArray(found) ? found : [found];
+  }
+}
 
 /**
  * The accounts that a step works on, with its indexes. In a replay it holds the whole history; for the
@@ -14,22 +36,32 @@ export class Ledger {
   readonly changed: Account[] = [];
   /** Follows that the latest export does not list and that have not ended. */
   readonly missing = perList(() => new Set<Follow>());
+  /** Stored follows that later ones have replaced, and that need not be written again. */
+  readonly settled = new Set<Follow>();
 
-  // Both indexes only grow, so what they hold is checked on use. Most names have one account, and no array.
-  private readonly byName = new Map<string, Account | Account[]>();
-  private readonly absentBySecond = perList(() => new Map<number, Follow[]>());
+  // Both indexes only grow, so what they hold is checked on use.
+  private readonly byName = new Index<string, Account>();
+  private readonly bySecond = perList(() => new Index<number, Follow>());
+  private unindexed: Follow[] = [];
 
   constructor(private nextId: number = 1) {}
 
   /** Takes in a stored account. */
   load(account: Account): void {
+    const latest = [latestIn(account, 'followers'), latestIn(account, 'following')];
     this.indexName(account, account.name);
 
     for (const follow of account.follows) {
-      this.indexName(account, follow.name);
+      this.noteSecond(follow);
 
-      if (!isListed(follow)) {
-        this.indexAbsent(follow);
+      if (follow.name !== account.name) {
+        this.indexName(account, follow.name);
+      }
+
+      if (!latest.includes(follow)) {
+        this.settled.add(follow);
+      } else if (!isListed(follow) && follow.endedBy === null) {
+        this.missing[follow.list].add(follow);
       }
     }
   }
@@ -37,10 +69,11 @@ export class Ledger {
   create(name: string): Account {
     const account: Account = { id: this.nextId++, name, follows: [], renames: NO_RENAMES, changed: true };
     this.changed.push(account);
-    this.indexName(account, name);
+    this.byName.add(name, account);
     return account;
   }
 
+  /** The account's latest follows have changed. */
   touch(account: Account): void {
     if (!account.changed) {
       this.changed.push(account);
@@ -49,19 +82,44 @@ export class Ledger {
     account.changed = true;
   }
 
-  indexName(account: Account, name: string): void {
-    const known = this.byName.get(name);
+  /** Something in the account's past has changed. */
+  revise(account: Account): void {
+    this.touch(account);
 
-    if (known === undefined) {
-      this.byName.set(name, account);
-    } else if (!this.named(name).includes(account)) {
-      this.byName.set(name, [...this.named(name), account]);
+    for (const follow of account.follows) {
+      this.settled.delete(follow);
     }
+  }
+
+  indexName(account: Account, name: string): void {
+    this.byName.add(name, account);
+  }
+
+  /** The follow's second is indexed later, since a first export never looks one up. */
+  noteSecond(follow: Follow): void {
+    if (follow.since !== UNDATED) {
+      this.unindexed.push(follow);
+    }
+  }
+
+  async indexSeconds(pace: Pace): Promise<void> {
+    const follows = this.unindexed;
+    this.unindexed = [];
+    await forEachPaced(follows, pace, (follow) => this.bySecond[follow.list].add(follow.since, follow));
+  }
+
+  knowsSecond(list: ListName, since: number): boolean {
+    return this.bySecond[list].has(since);
+  }
+
+  /** Every follow that the list has ever shown at this second. */
+  followsAt(list: ListName, since: number): Follow[] {
+    return this.bySecond[list].get(since);
   }
 
   /** The follow that `list` shows under this name. */
   listed(list: ListName, name: string): Follow | undefined {
-    for (const account of this.named(name)) {
+    for (const account of this.byName.get(name)) {
       const follow = listedIn(account, list);
 
       if (follow?.name === name) {
@@ -78,66 +136,49 @@ export class Ledger {
       return undefined;
     }
 
-    return this.named(name)
+    return this.byName
+      .get(name)
       .filter((account) => account.name === name && !isDeleted(account))
-      .flatMap((account) => account.follows)
+      .flatMap((account) =>
+        [latestIn(account, 'followers') ?? [], latestIn(account, 'following') ?? []].flat(),
+      )
       .sort(byLatestListing)[0]?.account;
-  }
-
-  /** The missing and ended follows at this second, latest first. */
-  absentAt(list: ListName, since: number): Follow[] {
-    const follows = [...new Set(this.absentBySecond[list].get(since))];
-    return follows.filter((follow) => !isListed(follow)).sort(byLatestListing);
-  }
-
-  hasAbsentAt(list: ListName, since: number): boolean {
-    return this.absentBySecond[list].has(since);
   }
 
   unlist(follow: Follow, lastSeen: number): void {
     follow.lastSeen = lastSeen;
-    this.indexAbsent(follow);
+    this.missing[follow.list].add(follow);
     this.touch(follow.account);
   }
 
-  /** Lists a follow again, which withdraws its loss if it had one. */
-  relist(follow: Follow, name: string): void {
+  /** Lists a follow again, which withdraws its end if it had one. */
+  relist(follow: Follow, name: string, position: number): void {
+    const { endedBy, lastSeen, list } = follow;
+
+    // A carried follower's gap changes no answer, and a large account has very many.
+    if (endedBy !== null || (list === 'following' && lastSeen !== position - 1)) {
+      follow.gaps = [...follow.gaps, { endedBy, backAt: position }];
+    }
+
     follow.name = name;
-    follow.lastSeen = follow.endedBy = null;
+    follow.lastSeen = null;
+    follow.endedBy = null;
     follow.unclear = false;
-    this.missing[follow.list].delete(follow);
+    follow.explanation = null;
+    this.missing[list].delete(follow);
     this.indexName(follow.account, name);
-    this.touch(follow.account);
+    this.revise(follow.account);
   }
 
   /** A follow that has already ended keeps its date. */
   end(follow: Follow, position: number, unclear: boolean): void {
+    if (follow.endedBy !== null) {
+      this.revise(follow.account);
+    }
+
     follow.endedBy ??= position;
     follow.unclear = unclear;
     this.missing[follow.list].delete(follow);
     this.touch(follow.account);
-  }
-
-  private named(name: string): readonly Account[] {
-    const known = this.byName.get(name) ?? NO_ACCOUNTS;
-    return 'id' in known ? [known] : known;
-  }
-
-  private indexAbsent(follow: Follow): void {
-    if (follow.endedBy === null) {
-      this.missing[follow.list].add(follow);
-    }
-
-    if (follow.since === UNDATED) {
-      return;
-    }
-
-    const others = this.absentBySecond[follow.list].get(follow.since);
-
-    if (others) {
-      others.push(follow);
-    } else {
-      this.absentBySecond[follow.list].set(follow.since, [follow]);
-    }
   }
 }

@@ -1,158 +1,159 @@
-// Decides which appeared pairs continue a known follow. A rename keeps the second, so only pairs at
-// the same second are ever compared, and names are never compared for likeness.
-import { LISTS, perList, UNDATED, type ListName, type PerList } from '../exports/types';
-import { forEachPaced, inBatches, type Pace } from '../utils/pace';
-import { isDeleted, isListed, listedIn, otherList } from './account';
-import { mergeNamesake, rename, resume, splitOffSuccessor } from './identity';
+// Decides which added pairs continue a known follow. A rename keeps the second, so only pairs at the
+// same second are ever compared, and names are never compared for likeness.
+import { perList, type PerList } from '../exports/types';
+import { forEachPaced, type Pace } from '../utils/pace';
+import { isDeleted, isListed, latestIn, listedIn, otherList } from './account';
+import {
+  candidates,
+  claim,
+  claimByName,
+  groupBySecond,
+  lonePair,
+  renamingFollow,
+  startMatching,
+  type Group,
+  type Matches,
+  type Matching,
+} from './claims';
+import { mergeNamesake, rename } from './identity';
 import type { Ledger } from './ledger';
-import { Arrival, type Account, type Delta, type Follow } from './types';
+import { Arrival, type Delta, type Follow } from './types';
 
-/** The appeared names and the absent follows at one second of one list. */
-type Group = { list: ListName; names: Set<string>; absent: Follow[] };
-
-/** Appeared names that are not simply newcomers. */
-export type Matches = PerList<Map<string, 'continued' | 'unclear'>>;
-
-type Matching = {
-  ledger: Ledger;
-  position: number;
-  matches: Matches;
-  /**
-   * Follows that show their account under another name, with the last export that had the old one.
-   * They are applied last, so that names can be swapped.
-   */
-  renaming: Map<Follow, number>;
-};
-
-async function groupBySecond(ledger: Ledger, delta: Delta, pace: Pace): Promise<Group[]> {
-  let groups: Group[] = [];
-
-  for (const list of LISTS) {
-    const { names, seconds } = delta[list].appeared;
-    const bySecond = new Map<number, Group>();
-    await inBatches(names.length, pace, (from, to) => {
-      for (let i = from; i < to; i++) {
-        if (seconds[i] === UNDATED || !ledger.hasAbsentAt(list, seconds[i])) {
-          continue;
-        }
-
-        let group = bySecond.get(seconds[i]);
-
-        if (!group) {
-          group = { list, names: new Set(), absent: ledger.absentAt(list, seconds[i]) };
-          bySecond.set(seconds[i], group);
-        }
-
-        group.names.add(names[i]);
-      }
-    });
-    const ascending = Float64Array.from(bySecond.keys()).sort();
-    groups = groups.concat(Array.from(ascending).flatMap((second) => bySecond.get(second) ?? []));
+/** An unclear newcomer that is dropped as an unclear leaver returns may be that account, renamed back. */
+function possiblyRenamedBack({ unlisted, names }: Group): Follow[] {
+  if (!unlisted.some((follow) => follow.unclear && names.has(follow.name))) {
+    return [];
   }
 
-  return groups;
+  return unlisted.filter((follow) => follow.endedBy === null && follow.arrival === Arrival.unclear);
 }
 
-/** Where the two lists disagree on the new name, the followers list decides. */
-function renamingFollow({ renaming }: Matching, account: Account): Follow | undefined {
-  const follows = account.follows.filter((follow) => renaming.has(follow));
-  return follows.find((follow) => follow.list === 'followers') ?? follows[0];
+function claimKnownNames(matching: Matching, group: Group): void {
+  claimByName(matching, group, (follow) => follow.name);
+  claimByName(matching, group, (follow) => follow.account.name);
 }
 
-/** The last export before `position` that listed the account. */
-function lastListing({ renaming, position }: Matching, account: Account): number {
-  return Math.max(
-    ...account.follows.map((follow) => renaming.get(follow) ?? follow.lastSeen ?? position - 1),
-  );
-}
+function claimUnsharedSecond(matching: Matching, group: Group): void {
+  const pair = group.shared ? null : lonePair(group);
 
-function claim(matching: Matching, group: Group, follow: Follow, name: string): void {
-  const { ledger } = matching;
-  splitOffSuccessor(ledger, follow);
-  // A pair that is back unchanged says nothing against a rename that the other list still shows.
-  const lagging = name === follow.name && listedIn(follow.account, otherList(group.list)) !== undefined;
-
-  if (name !== follow.account.name && !lagging) {
-    matching.renaming.set(follow, lastListing(matching, follow.account));
+  if (pair) {
+    claim(matching, group, pair.follow, pair.name);
   }
-
-  resume(ledger, follow, name);
-  group.names.delete(name);
-  matching.matches[group.list].set(name, 'continued');
 }
 
-function claimByName(matching: Matching, group: Group, nameOf: (follow: Follow) => string): void {
-  for (const follow of group.absent) {
-    if (group.names.size === 0) {
-      return;
+/** Each list has one follow and one name left at a shared second, and they tell of the same rename. */
+function claimWhereListsAgree(matching: Matching, groups: Group[]): void {
+  const proposals = new Map<string, { group: Group; follow: Follow }>();
+
+  for (const group of groups) {
+    const pair = lonePair(group);
+
+    if (!pair) {
+      continue;
     }
 
-    if (!isListed(follow) && group.names.has(nameOf(follow))) {
-      claim(matching, group, follow, nameOf(follow));
+    const other = proposals.get(pair.name);
+    proposals.set(pair.name, { group, follow: pair.follow });
+
+    if (other?.follow.account === pair.follow.account) {
+      claim(matching, other.group, other.follow, pair.name);
+      claim(matching, group, pair.follow, pair.name);
     }
   }
 }
 
-/** Follows that ended earlier come into question only when the missing ones cannot explain the names. */
-function candidates(group: Group, possible: (follow: Follow) => boolean): Follow[] {
-  const absent = group.absent.filter((follow) => !isListed(follow) && possible(follow));
-  const missing = absent.filter((follow) => follow.endedBy === null);
-  return missing.length >= group.names.size ? missing : absent;
-}
-
-function claimOneToOne(matching: Matching, group: Group, possible: (follow: Follow) => boolean): void {
-  if (group.names.size !== 1) {
-    return;
-  }
-
-  const [only, ...others] = candidates(group, possible);
-
-  if (only && others.length === 0 && !only.unclear) {
-    claim(matching, group, only, [...group.names][0]);
-  }
+function claimRenamesOfOtherList(matching: Matching, group: Group): void {
+  claimByName(matching, group, ({ account }) => renamingFollow(matching, account)?.name ?? account.name);
 }
 
 /** Whether the other list leaves open that this follow's account has a new name. */
-function nameIsUnknown({ account, list }: Follow): boolean {
+function nameIsOpen({ account, list }: Follow): boolean {
   return !listedIn(account, otherList(list)) && (list === 'following' || !isDeleted(account));
 }
 
-function settleByOtherList(matching: Matching, group: Group): void {
-  claimByName(matching, group, ({ account }) => renamingFollow(matching, account)?.name ?? account.name);
-
-  // A name that the other list gives to another account is not the new name of one that was just here.
-  if (candidates(group, nameIsUnknown).every((follow) => follow.lastSeen === matching.position - 1)) {
-    for (const name of group.names) {
-      if (matching.ledger.listed(otherList(group.list), name)) {
-        group.names.delete(name);
-      }
-    }
+/** A name that the other list gives to another account is not the new name of one that was just here. */
+function ruleOutTakenNames({ ledger, position }: Matching, group: Group): void {
+  if (candidates(group, nameIsOpen).some((follow) => follow.lastSeen !== position - 1)) {
+    return;
   }
 
-  claimOneToOne(matching, group, nameIsUnknown);
+  for (const name of group.names) {
+    if (ledger.listed(otherList(group.list), name)) {
+      group.names.delete(name);
+    }
+  }
+}
+
+/** The other list would have shown a rename, had it listed the account as lately, or the new name now. */
+function otherListKnows(
+  { ledger }: Matching,
+  added: PerList<Set<string>>,
+  follow: Follow,
+  name: string,
+): boolean {
+  const other = otherList(follow.list);
+  const twin = latestIn(follow.account, other);
+  const knowsAccount = twin !== undefined && (twin.lastSeen ?? Infinity) >= (follow.lastSeen ?? Infinity);
+  return knowsAccount || added[other].has(name) || ledger.listed(other, name) !== undefined;
+}
+
+/** Settles a shared second by what is left, where the other list has nothing against it. */
+function claimByElimination(matching: Matching, group: Group, added: PerList<Set<string>>): void {
+  const wasAlone = lonePair(group);
+
+  if (!wasAlone) {
+    ruleOutTakenNames(matching, group);
+  }
+
+  const pair = wasAlone ?? lonePair(group, nameIsOpen);
+
+  if (pair && !otherListKnows(matching, added, pair.follow, pair.name)) {
+    claim(matching, group, pair.follow, pair.name, true);
+  }
+}
+
+/** What one list settles can settle more of the other, so this goes on until nothing changes. */
+async function settleSharedSeconds(matching: Matching, groups: Group[], pace: Pace): Promise<void> {
+  const added = perList((list) => new Set(groups.length > 0 ? matching.delta[list].added.names : []));
+  const countNames = (): number => groups.reduce((sum, group) => sum + group.names.size, 0);
+  let namesBefore: number;
+
+  do {
+    namesBefore = countNames();
+    await forEachPaced(groups, pace, (group) => claimRenamesOfOtherList(matching, group));
+    claimWhereListsAgree(matching, groups);
+
+    if (countNames() === namesBefore) {
+      await forEachPaced(groups, pace, (group) => claimByElimination(matching, group, added));
+    }
+  } while (countNames() < namesBefore);
 }
 
 function leaveUnclear({ ledger, matches, position }: Matching, group: Group): void {
-  const open = group.names.size > 0 ? candidates(group, nameIsUnknown) : [];
+  const pair = lonePair(group);
+  const open = pair ? [pair.follow] : candidates(group, nameIsOpen);
+
+  if (open.length === 0) {
+    return;
+  }
 
   for (const follow of open) {
     ledger.end(follow, position, true);
   }
 
-  if (open.length > 0) {
-    for (const name of group.names) {
-      matches[group.list].set(name, 'unclear');
-    }
+  for (const name of group.names) {
+    matches[group.list].set(name, 'unclear');
   }
 }
 
-/** An unclear newcomer that vanishes as an unclear leaver returns may be that account, renamed back. */
-function possiblyRenamedBack({ absent, names }: Group): Follow[] {
-  if (!absent.some((follow) => follow.unclear && names.has(follow.name))) {
-    return [];
-  }
+async function applyRenames(matching: Matching, pace: Pace): Promise<void> {
+  const { ledger, position, renaming } = matching;
+  const deciding = [...renaming].filter(([follow]) => renamingFollow(matching, follow.account) === follow);
 
-  return absent.filter((follow) => follow.endedBy === null && follow.arrival === Arrival.unclear);
+  await forEachPaced(deciding, pace, ([follow, evidence]) =>
+    rename(ledger, follow, { ...evidence, position }),
+  );
+  await forEachPaced(deciding, pace, ([follow]) => mergeNamesake(ledger, follow));
 }
 
 export async function matchBySecond(
@@ -161,41 +162,20 @@ export async function matchBySecond(
   position: number,
   pace: Pace,
 ): Promise<Matches> {
-  const matching: Matching = { ledger, position, matches: perList(() => new Map()), renaming: new Map() };
-  const groups = await groupBySecond(ledger, delta, pace);
-  const doubtful: Follow[] = [];
+  const matching = startMatching(ledger, delta, position);
+  const groups = position > 1 ? await groupBySecond(matching, pace) : [];
+  const renamedBack = groups.flatMap(possiblyRenamedBack);
+  const open = (): Group[] => groups.filter((group) => group.names.size > 0 && group.unlisted.length > 0);
 
-  await forEachPaced(groups, pace, (group) => {
-    for (const follow of possiblyRenamedBack(group)) {
-      doubtful.push(follow);
-    }
+  await forEachPaced(open(), pace, (group) => claimKnownNames(matching, group));
+  await forEachPaced(open(), pace, (group) => claimUnsharedSecond(matching, group));
+  await settleSharedSeconds(matching, open(), pace);
+  await forEachPaced(open(), pace, (group) => leaveUnclear(matching, group));
 
-    claimByName(matching, group, (follow) => follow.name);
-    claimByName(matching, group, (follow) => follow.account.name);
-    claimOneToOne(matching, group, () => true);
-  });
-
-  // What one list settles can settle more of the other, so go on until nothing changes.
-  const open = groups.filter((group) => group.names.size > 0);
-  const namesLeft = (): number => open.reduce((sum, group) => sum + group.names.size, 0);
-
-  for (let before = Infinity; namesLeft() < before;) {
-    before = namesLeft();
-    await forEachPaced(open, pace, (group) => settleByOtherList(matching, group));
+  for (const follow of renamedBack.filter((each) => !isListed(each))) {
+    ledger.end(follow, position, true);
   }
 
-  await forEachPaced(open, pace, (group) => leaveUnclear(matching, group));
-
-  for (const follow of doubtful) {
-    if (!isListed(follow)) {
-      ledger.end(follow, position, true);
-    }
-  }
-
-  const renamed = [...matching.renaming].filter(
-    ([follow]) => renamingFollow(matching, follow.account) === follow,
-  );
-  await forEachPaced(renamed, pace, ([follow, oldNameSeen]) => rename(ledger, follow, oldNameSeen, position));
-  await forEachPaced(renamed, pace, ([follow]) => mergeNamesake(ledger, follow));
+  await applyRenames(matching, pace);
   return matching.matches;
 }

@@ -1,15 +1,23 @@
-import type { ExportFacts } from '../exports/types';
-import type { Coverage } from './types';
+import { LISTS, type ExportFacts } from '../exports/types';
+import type { Choices, Coverage } from './types';
 
-type Warning = 'partial' | 'starts-later' | 'empty-list' | 'skipped-entries' | 'date-estimated';
+export type Warning = 'partial' | 'starts-later' | 'empty-list' | 'skipped-entries' | 'date-estimated';
 
-export function warningsOf(snapshot: ExportFacts & Coverage): Warning[] {
-  const applies: [Warning, boolean][] = [
-    ['partial', snapshot.partial],
-    ['starts-later', snapshot.startsLater],
-    ['empty-list', snapshot.followers.count === 0 || snapshot.following.count === 0],
-    ['skipped-entries', snapshot.skipped > 0],
-    ['date-estimated', snapshot.dateEstimated],
-  ];
-  return applies.flatMap(([warning, holds]) => (holds ? [warning] : []));
+export function countSkipped({ followers, following }: ExportFacts): number {
+  return followers.skipped + following.skipped;
+}
+
+export function dateIsEstimate({ dateEstimated, dateSet }: ExportFacts & Pick<Choices, 'dateSet'>): boolean {
+  return dateEstimated && !dateSet;
+}
+
+export function warningsOf(judged: ExportFacts & Choices & Coverage): Warning[] {
+  const applies: Record<Warning, boolean> = {
+    partial: judged.partial,
+    'starts-later': judged.startsLater,
+    'empty-list': LISTS.some((list) => judged[list].count === 0),
+    'skipped-entries': countSkipped(judged) > 0,
+    'date-estimated': dateIsEstimate(judged),
+  };
+  return (Object.keys(applies) as Warning[]).filter((warning) => applies[warning]);
 }

@@ -1,54 +1,62 @@
-import { perList, type CheckedExport } from '../exports/types';
-import { judgeCoverage } from '../history/coverage';
-import { isAnotherAccount } from '../history/otherAccount';
-import { dateNeedsConfirming, isAlreadyImported, nearestInDate, positionAmong } from '../history/placement';
-import type { Coverage } from '../history/types';
-import type { Pace } from '../utils/pace';
-import type { Sql } from '../storage/database';
-import type { Choices } from './save';
-import { readSeconds } from '../storage/record/runs';
-import { readSnapshots } from '../storage/record/snapshots';
+// The one decision on a pick. The check report shows it, and saving carries it out.
+import { judgeInOrder } from '../history/coverage';
+import { decide, place, withAnswers, type Answers, type Decision, type Order, type Placed } from './decision';
+import type { Inspected, Inspection } from './inspect';
 
-/** How a checked export stands to the stored ones, before it is saved. */
-export type Review = Coverage & { duplicate: boolean; otherAccount: boolean; dateNeedsConfirming: boolean };
+/** An export with a `blocker` is not saved, and is judged as if it stood alone. */
+export type PickDecision = Decision & { blocker: Inspected['objection'] };
 
-/** Enough of the oldest followers that stood after the export at `position` to judge the next one. */
-async function oldestStanding(sql: Sql, position: number): Promise<number[]> {
-  const rows = await sql.all<{ since: number }>(
-    `SELECT since FROM follows WHERE +list = 0 AND first_seen <= ? AND (ended_by IS NULL OR ended_by > ?)
-     ORDER BY since = 0, since LIMIT 5`,
-    [position, position],
-  );
-  return rows.map((row) => row.since);
+export type Review = {
+  /** One for each inspected export. */
+  decisions: PickDecision[];
+  /** The stored exports and the new ones, as they will stand. */
+  ordered: Placed[];
+  canSave: boolean;
+};
+
+const NO_ORDER: Order = { places: [], position: null };
+
+function asPlaced({ checked, outline }: Inspected, id: number, now: number): Placed {
+  const { facts, sideLists } = checked;
+  return {
+    ...facts,
+    id,
+    outline,
+    exportedAt: facts.fileDate,
+    importedAt: now,
+    dateSet: false,
+    answer: null,
+    unfollowsKeptAfter: sideLists.unfollowed.whole ? 0 : null,
+  };
 }
 
-export async function reviewExport(
-  sql: Sql,
-  { facts, lists }: CheckedExport,
-  choices: Choices,
-  pace: Pace,
-): Promise<Review> {
-  const stored = await readSnapshots(sql);
-  const { exportedAt } = choices;
-  const before = positionAmong(stored, exportedAt) - 1;
-  const duplicate = isAlreadyImported(facts, stored);
-  const nearest = duplicate ? undefined : nearestInDate(stored, exportedAt);
-  const otherAccount =
-    nearest !== undefined &&
-    (await isAnotherAccount(
-      {
-        facts: nearest,
-        exportedAt: nearest.exportedAt,
-        seconds: await readSeconds(sql, nearest.position, pace),
-      },
-      { facts, exportedAt, seconds: perList((list) => lists[list].seconds) },
-      pace,
-    ));
+/** `answers` belong to the inspected exports, by index. */
+export function review({ stored, exports }: Inspection, answers: Answers[], now: number): Review {
+  const firstId = Math.max(0, ...stored.map(({ id }) => id)) + 1;
+  let ordered: Placed[] = stored;
 
-  return {
-    ...judgeCoverage({ ...facts, ...choices }, stored[before - 1], await oldestStanding(sql, before)),
-    duplicate,
-    otherAccount,
-    dateNeedsConfirming: dateNeedsConfirming(facts, stored),
-  };
+  const placings = exports.map((inspected, i) => {
+    const given = answers[i] ?? {};
+    const current = withAnswers(asPlaced(inspected, firstId + i, now), given, now);
+    const isOverruled = inspected.objection === 'other-account' && given.overruled;
+    const blocker = isOverruled ? null : inspected.objection;
+
+    if (blocker) {
+      return { current, blocker, order: NO_ORDER };
+    }
+
+    const placing = place(ordered, current, given.position);
+    ordered = placing.ordered;
+    return { current, blocker, order: placing.order };
+  });
+
+  const allJudged = judgeInOrder(ordered);
+
+  const decisions = placings.map(({ current, blocker, order }) => {
+    const judged = allJudged.find(({ id }) => id === current.id) ?? judgeInOrder([current])[0];
+    return { ...decide(judged, order), blocker };
+  });
+
+  const accepted = decisions.filter(({ blocker }) => !blocker);
+  return { decisions, ordered, canSave: accepted.length > 0 && !accepted.some(({ waiting }) => waiting) };
 }

@@ -1,135 +1,95 @@
-// The ways in which the stored history changes. Each is one transaction.
-import { clampExportDate } from '../exports/exportDate';
-import type { CheckedExport } from '../exports/types';
-import { Ledger } from '../history/ledger';
-import { isAlreadyImported, positionAmong } from '../history/placement';
-import { step } from '../history/step';
-import type { Delta, JudgedSnapshot, Snapshot } from '../history/types';
-import type { Pace } from '../utils/pace';
+import type { Delta } from '../history/types';
+import { lastIdIn, countWrites } from '../storage/bulk';
 import type { Database, Sql } from '../storage/database';
-import { clearAccounts, loadLedger, saveLedger } from '../storage/derived/ledger';
-import { reattachMarks } from '../storage/record/marks';
-import { insertLists, readDeltas, readLists, removeLists } from '../storage/record/runs';
-import {
-  insertSnapshot,
-  readSnapshotRecords,
-  readSnapshots,
-  removeSnapshot,
-  writeVerdict,
-} from '../storage/record/snapshots';
+import { dropUnexplaining, insertOwnActions } from '../storage/record/ownActions';
+import { compareWithRuns } from '../storage/record/readRuns';
+import { insertLists } from '../storage/record/runs';
+import { insertSnapshot, updateSnapshot, writeOutline } from '../storage/record/snapshots';
+import type { Pace } from '../utils/pace';
+import type { Answers, Placed } from './decision';
+import { inspect, type Inspected, type Inspection } from './inspect';
+import { advance, replay } from './replay';
+import { review, type Review } from './review';
 
-/** What the user may decide about an export. */
-export type Choices = Pick<Snapshot, 'exportedAt' | 'allTime'>;
+type Addition = { inspected: Inspected; placed: Placed; position: number };
 
-const sizeOf = ({ followers, following }: Delta): number =>
-  [followers, following].reduce(
-    (sum, { gone, appeared }) => sum + gone.names.length + appeared.names.length,
-    1,
+/** Adds an export to the `count` in the record, and returns its change from the one before. */
+async function record(
+  sql: Sql,
+  { inspected, placed, position }: Addition,
+  count: number,
+  pace: Pace,
+): Promise<Delta> {
+  const { checked, outline } = inspected;
+
+  const comparison =
+    inspected.comparison?.position === position - 1
+      ? inspected.comparison
+      : await compareWithRuns(sql, checked.lists, position - 1, pace.share(0, 0.3));
+
+  await insertLists(sql, comparison, count, pace.share(0.3, 1));
+  await insertSnapshot(sql, { ...placed, facts: checked.facts }, position);
+  await writeOutline(sql, placed.id, outline);
+  await insertOwnActions(sql, placed.id, checked.sideLists, pace.share(1, 1));
+  return comparison.delta;
+}
+
+/** In the order in which they will stand. */
+function additionsOf({ exports }: Inspection, { decisions, ordered }: Review): Addition[] {
+  const additions = ordered.flatMap((placed, index) => {
+    const inspected = exports[decisions.findIndex(({ judged }) => judged.id === placed.id)];
+    return inspected ? [{ inspected, placed, position: index + 1 }] : [];
+  });
+
+  // A comparison with the record holds only until the record changes.
+  return additions.map((addition, i) =>
+    i === 0 ? addition : { ...addition, inspected: { ...addition.inspected, comparison: undefined } },
   );
+}
 
-/** Steps through the last snapshots, one for each delta, and stores the outcome. */
-async function advance(sql: Sql, ledger: Ledger, deltas: Delta[], pace: Pace): Promise<void> {
-  const snapshots = await readSnapshots(sql);
-  const judged: JudgedSnapshot[] = snapshots.slice(0, snapshots.length - deltas.length);
-  const total = deltas.reduce((sum, delta) => sum + sizeOf(delta), 0);
-  const stepping = pace.share(0, 0.35);
-  let done = 0;
+async function carryOut(sql: Sql, inspection: Inspection, reviewed: Review, pace: Pace): Promise<void> {
+  const { stored } = inspection;
+  const additions = additionsOf(inspection, reviewed);
+  const lastActionId = await lastIdIn(sql, 'own_actions');
+  const deltas: Delta[] = [];
 
-  for (const delta of deltas) {
-    const snapshot = snapshots[judged.length];
-    const stepPace = stepping.share(done / total, (done += sizeOf(delta)) / total);
-    const verdict = await step(ledger, judged, snapshot, delta, stepPace);
-    await writeVerdict(sql, snapshot.id, verdict);
-    judged.push({ ...snapshot, ...verdict });
+  for (const [i, addition] of additions.entries()) {
+    const share = pace.share(0, 0.25).share(i / additions.length, (i + 1) / additions.length);
+    deltas.push(await record(sql, addition, stored.length + i, share));
   }
 
-  await saveLedger(sql, ledger, snapshots, pace.share(0.35, 0.98));
-  await reattachMarks(sql, pace.share(0.98, 1));
-  // The last chance to cancel before the commit.
-  await pace.pause();
+  const storedAreUntouched = stored.every(
+    ({ id, exportedAt }, i) => reviewed.ordered[i].id === id && reviewed.ordered[i].exportedAt === exportedAt,
+  );
+
+  for (const [index, placed] of storedAreUntouched ? [] : reviewed.ordered.entries()) {
+    await updateSnapshot(sql, placed, index + 1);
+  }
+
+  await dropUnexplaining(sql, lastActionId);
+
+  if (!storedAreUntouched || deltas.length > 1) {
+    await replay(sql, pace.share(0.25, 1));
+  } else if (deltas.length === 1) {
+    await advance(sql, deltas[0], pace.share(0.25, 1));
+  }
 }
 
-/** Rebuilds all that is derived from the runs. */
-export async function replay(sql: Sql, pace: Pace): Promise<void> {
-  await clearAccounts(sql, pace);
-  const deltas = await readDeltas(sql, (await readSnapshots(sql)).length, pace.share(0, 0.15));
-  await advance(sql, new Ledger(), deltas, pace.share(0.15, 1));
-}
-
-/** Stores an export, unless it is stored already, and says whether it did. */
-export function saveExport(
+/** Stores the exports of a pick that nothing blocks, in one transaction, and returns what was decided. */
+export function savePick(
   db: Database,
-  { facts, lists }: CheckedExport,
-  choices: Choices,
+  inspection: Inspection,
+  answers: Answers[],
   now: number,
   pace: Pace,
-): Promise<boolean> {
+): Promise<Review> {
   return db.write(async (sql) => {
-    const stored = await readSnapshots(sql);
+    const isCurrent = inspection.writes === (await countWrites(sql));
+    const exports = inspection.exports.map(({ checked }) => checked);
+    const current = isCurrent ? inspection : await inspect(sql, exports, pace.share(0, 0));
 
-    if (isAlreadyImported(facts, stored)) {
-      return false;
-    }
-
-    const exportedAt = clampExportDate(choices.exportedAt, facts, now);
-    const position = positionAmong(stored, exportedAt);
-    const id = Math.max(0, ...stored.map((snapshot) => snapshot.id)) + 1;
-    const delta = await insertLists(sql, lists, position, stored.length, pace.share(0, 0.25));
-    await insertSnapshot(sql, { id, facts, exportedAt, allTime: choices.allTime, importedAt: now }, position);
-
-    if (position <= stored.length) {
-      await replay(sql, pace.share(0.25, 1));
-    } else {
-      await advance(sql, await loadLedger(sql, delta, pace.share(0.25, 0.3)), [delta], pace.share(0.3, 1));
-    }
-
-    return true;
-  });
-}
-
-export function deleteSnapshot(db: Database, id: number, pace: Pace): Promise<void> {
-  return db.write(async (sql) => {
-    const stored = await readSnapshots(sql);
-    const position = stored.find((snapshot) => snapshot.id === id)?.position;
-
-    if (!position) {
-      return;
-    }
-
-    await removeLists(sql, position, stored.length, pace.share(0, 0.1));
-    await removeSnapshot(sql, position);
-    await replay(sql, pace.share(0.1, 1));
-  });
-}
-
-export function correctSnapshot(
-  db: Database,
-  id: number,
-  choices: Choices,
-  now: number,
-  pace: Pace,
-): Promise<void> {
-  return db.write(async (sql) => {
-    const records = await readSnapshotRecords(sql);
-    const from = records.findIndex((record) => record.id === id) + 1;
-
-    if (from === 0) {
-      return;
-    }
-
-    const record = records[from - 1];
-    const others = records.filter((other) => other !== record);
-    const exportedAt = clampExportDate(choices.exportedAt, record.facts, now);
-    const to = positionAmong(others, exportedAt, id);
-
-    if (to !== from) {
-      const lists = await readLists(sql, from, pace.share(0, 0.1));
-      await removeLists(sql, from, records.length, pace.share(0.1, 0.2));
-      await insertLists(sql, lists, to, others.length, pace.share(0.2, 0.3));
-    }
-
-    await removeSnapshot(sql, from);
-    await insertSnapshot(sql, { ...record, exportedAt, allTime: choices.allTime }, to);
-    await replay(sql, pace.share(0.3, 1));
+    const reviewed = review(current, answers, now);
+    await carryOut(sql, current, reviewed, pace);
+    return reviewed;
   });
 }

@@ -1,7 +1,9 @@
 import { defaultDatabaseDirectory, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-import { openDatabase, type Database } from '../storage/database';
+import { openHistory } from '../importing/openHistory';
+import type { Database, Sql } from '../storage/database';
+import type { Pace } from '../utils/pace';
 import { installInfo } from './installInfo';
 
 export type OpenedDatabase = Database & { close(): Promise<void> };
@@ -25,16 +27,21 @@ async function connect(
   }
 }
 
-async function open(name: string, prepare?: () => Promise<void> | undefined): Promise<OpenedDatabase> {
+async function open(
+  name: string,
+  pace?: Pace,
+  prepare?: () => Promise<void> | undefined,
+): Promise<OpenedDatabase> {
   const connection = await connect(name);
 
   try {
     await prepare?.();
-    const db = await openDatabase({
+    const sql: Sql = {
       exec: (statements) => connection.execAsync(statements),
       run: async (statement, params = []) => void (await connection.runAsync(statement, params)),
       all: (statement, params = []) => connection.getAllAsync(statement, params),
-    });
+    };
+    const db = await openHistory(sql, pace);
     return { ...db, close: () => db.read(() => connection.closeAsync()) };
   } catch (error) {
     await connection.closeAsync();
@@ -42,8 +49,9 @@ async function open(name: string, prepare?: () => Promise<void> | undefined): Pr
   }
 }
 
-export function openOwnDatabase(): Promise<OpenedDatabase> {
-  return open('followers.db', () => installInfo?.excludeFromBackup?.(defaultDatabaseDirectory));
+/** `pace` hears of the progress of an upgrade. */
+export function openOwnDatabase(pace: Pace): Promise<OpenedDatabase> {
+  return open('followers.db', pace, () => installInfo?.excludeFromBackup?.(defaultDatabaseDirectory));
 }
 
 export function openMemoryDatabase(): Promise<OpenedDatabase> {

@@ -1,8 +1,9 @@
 import { zipSync } from 'fflate';
 
-import { readExport } from '../exports/readExport';
+import { readPick } from '../exports/readPick';
+import { inspect } from '../importing/inspect';
 import type { Database } from '../storage/database';
-import { saveExport } from '../importing/save';
+import { savePick } from '../importing/save';
 import type { Sha256 } from '../utils/digest';
 import { createPace } from '../utils/pace';
 import { DAY } from '../utils/time';
@@ -27,12 +28,9 @@ export async function fillWithSample(db: Database, sha256: Sha256, now: number):
     const files = Object.entries(exportFiles(simulation.listing()));
     const encoded = files.map(([path, content]) => [path, new TextEncoder().encode(JSON.stringify(content))]);
     const zip = fileInMemory(exportName(simulation.now), zipSync(Object.fromEntries(encoded), { level: 0 }));
-    const { checked, blocker } = await readExport([zip], { sha256, now, pace });
-
-    if (!checked) {
-      throw new Error(`The sample export was refused: ${blocker.kind}`);
-    }
-
-    await saveExport(db, checked, { exportedAt: simulation.now, allTime: false }, now, pace);
+    const readings = await readPick([zip], { sha256, now, pace });
+    const exports = readings.flatMap(({ checked }) => checked ?? []);
+    const inspection = await db.read((sql) => inspect(sql, exports, pace));
+    await savePick(db, inspection, [{ answer: 'allTime' }], now, pace);
   }
 }

@@ -40,16 +40,18 @@ export function inCalls(
   return inBatches(count, pace, work, ROWS_PER_CALL);
 }
 
-/** Selects the expressions as one array each. `source` is the query from FROM onwards. */
-export async function selectColumns<Columns extends unknown[][]>(
+/** Selects each expression as an array, under its key. `source` is the query from FROM onwards. */
+export async function selectColumns<Columns extends Record<string, unknown[]>>(
   sql: Sql,
-  expressions: string[],
+  expressions: Record<keyof Columns, string>,
   source: string,
   params: SqlValue[] = [],
 ): Promise<Columns> {
-  const arrays = expressions.map((expression, i) => `json_group_array(${expression}) AS c${i}`);
+  const arrays = Object.entries(expressions).map(
+    ([key, expression]) => `json_group_array(${expression}) AS "${key}"`,
+  );
   const [row] = await sql.all<Record<string, string>>(`SELECT ${arrays.join()} FROM ${source}`, params);
-  return expressions.map((_, i) => JSON.parse(row[`c${i}`])) as Columns;
+  return Object.fromEntries(Object.entries(row).map(([key, json]) => [key, JSON.parse(json)])) as Columns;
 }
 
 /** Selects rows as arrays. `source` is the query from FROM onwards. */
@@ -59,8 +61,19 @@ export async function selectRows<Row extends SqlValue[]>(
   source: string,
   params: SqlValue[] = [],
 ): Promise<Row[]> {
-  const [rows] = await selectColumns<[Row[]]>(sql, [`json_array(${expressions})`], source, params);
+  const { rows } = await selectColumns<{ rows: Row[] }>(
+    sql,
+    { rows: `json_array(${expressions})` },
+    source,
+    params,
+  );
   return rows;
+}
+
+/** The rows that this connection has ever written. While it stays the same, so does the data. */
+export async function countWrites(sql: Sql): Promise<number> {
+  const [{ writes }] = await sql.all<{ writes: number }>('SELECT total_changes() AS writes');
+  return writes;
 }
 
 /** 0 for an empty table. */

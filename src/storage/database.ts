@@ -35,13 +35,18 @@ async function inTransaction<T>(sql: Sql, work: Work<T>): Promise<T> {
   }
 }
 
-export async function openDatabase(sql: Sql): Promise<Database> {
+/** `afterMigration` runs in the migration's transaction, so both happen or neither does. */
+export async function openDatabase(sql: Sql, afterMigration: Work<void>): Promise<Database> {
   // Deleted rows are overwritten, and the rollback journal, unlike a WAL, keeps no copy after a commit.
   // Scratch data stays in memory, since Android gives SQLite no folder for it.
   await sql.exec(`
     PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY;
     PRAGMA page_size = 16384; PRAGMA cache_size = -16000`);
-  await migrate(sql, (work) => inTransaction(sql, work));
+
+  await inTransaction(sql, async () => {
+    await migrate(sql);
+    await afterMigration(sql);
+  });
 
   const inTurn = createQueue();
   const listeners = new Set<() => void>();

@@ -1,13 +1,13 @@
 import type { Settings } from '../settings/settings';
 import { createPace, type Pace } from '../utils/pace';
 import type { Database, Sql } from './database';
-import { clearAccounts } from './derived/ledger';
+import { clearDerived } from './derived/writeAccounts';
 import { writeSettings } from './record/settings';
 
 export async function clearAll(sql: Sql, settings: Settings, pace: Pace): Promise<void> {
-  await clearAccounts(sql, pace);
+  await clearDerived(sql, pace);
 
-  for (const table of ['cleanup_actions', 'anchors', 'marks', 'runs', 'snapshots']) {
+  for (const table of ['cleanup_actions', 'anchors', 'marks', 'own_actions', 'runs', 'snapshots']) {
     await pace.pause();
     await sql.exec(`DELETE FROM ${table}`);
   }

@@ -8,7 +8,7 @@ import { connect, nodeCrypto } from '../../scripts/node/platform';
 import { seal } from '../../src/backup/container';
 import { BackupRefused } from '../../src/backup/problems';
 import { defaultSettings } from '../../src/settings/settings';
-import { openDatabase } from '../../src/storage/database';
+import { openHistory } from '../../src/importing/openHistory';
 import { eraseAll } from '../../src/storage/erase';
 import { damaged, flipped, fuzzing } from '../support/damage';
 import { at, FOUR, on, ONE, T, U } from '../support/exports';
@@ -108,7 +108,7 @@ test.each([
   const sql = connect(file);
   const exec = (text) =>
     vacuumFails && text === 'VACUUM' ? Promise.reject(new Error('full')) : sql.exec(text);
-  const stored = await fill(await openDatabase({ ...sql, exec }));
+  const stored = await fill(await openHistory({ ...sql, exec }));
   expect(readFileSync(file).includes('steady')).toBe(true);
   await eraseAll(stored, defaultSettings('pl'));
   expect(readdirSync(dirname(file))).toEqual(['followers.db']);
@@ -125,7 +125,7 @@ describe('version 1', () => {
   test('the database opens whole, and takes the next export', async () => {
     const file = tempPath('followers.db');
     copyFileSync(fixture('followers.db'), file);
-    const opened = await openDatabase(connect(file));
+    const opened = await openHistory(connect(file));
     expect(withoutCalendar(await visible(opened))).toEqual(expected());
     expect(
       (await add(opened, on(ONE, { before: T, gone: U, quick: at('2026-03-01'), undated: 0 }, MINE))).status,

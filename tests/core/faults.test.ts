@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { connect } from '../../scripts/node/platform';
 import { defaultSettings } from '../../src/settings/settings';
-import { openDatabase } from '../../src/storage/database';
+import { openHistory } from '../../src/importing/openHistory';
 import { correctSnapshot, deleteSnapshot } from '../../src/importing/save';
 import { NewerDatabase } from '../../src/storage/migrations/migrate';
 import { readSnapshots } from '../../src/storage/record/snapshots';
@@ -42,7 +42,7 @@ test.each(Object.entries(JOBS))('%s leaves the old state whichever database call
       throw new Error('disk I/O error');
     }
   });
-  const db = await fill(await openDatabase(sql));
+  const db = await fill(await openHistory(sql));
   const before = await everything(db);
 
   let failures = 0;
@@ -69,7 +69,7 @@ test.each(['save', 'save of an older export', 'replay', 'correction'])(
     let callsLeft = Infinity;
     let controller;
     const db = await fill(
-      await openDatabase(intercepted(connect(), () => callsLeft-- === 0 && controller.abort())),
+      await openHistory(intercepted(connect(), () => callsLeft-- === 0 && controller.abort())),
     );
     const before = await everything(db);
     let cancels = 0;
@@ -94,7 +94,7 @@ test.each(['save', 'save of an older export', 'restore'])(
   '%s leaves the old state when the disk is full',
   async (name) => {
     const sql = connect(tempPath('followers.db'));
-    const db = await fill(await openDatabase(sql));
+    const db = await fill(await openHistory(sql));
     const before = await everything(db);
     const [{ page_count: pages }] = await sql.all('PRAGMA page_count');
     await sql.exec(`PRAGMA max_page_count = ${pages + 1}`);
@@ -115,7 +115,7 @@ describe('a killed process', () => {
 
   test.each(['save', 'replay', 'restore'])('in the middle of a %s leaves the old state', async (job) => {
     const original = tempPath('followers.db');
-    const before = await everything(await fill(await openDatabase(connect(original))));
+    const before = await everything(await fill(await openHistory(connect(original))));
     const input = tempPath('input.zip');
     writeFileSync(input, job === 'restore' ? backup : NEWEST[0].bytes);
     const copy = () => {
@@ -131,14 +131,14 @@ describe('a killed process', () => {
       if (call === 'commit') {
         expect(readFileSync(file).equals(readFileSync(original))).toBe(false);
       }
-      expect(await everything(await openDatabase(connect(file)))).toEqual(before);
+      expect(await everything(await openHistory(connect(file)))).toEqual(before);
     }
   });
 
   test('in the middle of a migration leaves a database that opens', async () => {
     const file = tempPath('followers.db');
     expect(run(file, 'migration', 'commit').status).not.toBe(0);
-    expect(await everything(await fill(await openDatabase(connect(file))))).toEqual(
+    expect(await everything(await fill(await openHistory(connect(file))))).toEqual(
       await after(() => undefined),
     );
   });
@@ -147,17 +147,17 @@ describe('a killed process', () => {
 test('a migration leaves nothing behind when a call fails or the disk is full', async () => {
   const sql = connect();
   await sql.exec('PRAGMA max_page_count = 4');
-  await expect(openDatabase(sql)).rejects.toMatchObject({ message: 'database or disk is full' });
+  await expect(openHistory(sql)).rejects.toMatchObject({ message: 'database or disk is full' });
   await sql.exec('PRAGMA max_page_count = 1000000');
   for (let fatal = 0; fatal < 6; fatal++) {
     let calls = 0;
     const failing = intercepted(sql, () =>
       calls++ === fatal ? Promise.reject(new Error('failed')) : undefined,
     );
-    await expect(openDatabase(failing)).rejects.toThrow('failed');
+    await expect(openHistory(failing)).rejects.toThrow('failed');
     expect(await sql.all('SELECT name FROM sqlite_master')).toEqual([]);
   }
-  expect(await (await openDatabase(sql)).read(readSnapshots)).toEqual([]);
+  expect(await (await openHistory(sql)).read(readSnapshots)).toEqual([]);
 });
 
 test.each(['save', 'replay', 'restore'])('a %s that is started twice happens once', async (name) => {
@@ -174,12 +174,12 @@ test('a query never sees half of a change', async () => {
 test('a database from a newer version, or a file that is none, is refused and left alone', async () => {
   const [newer, junk] = [tempPath('newer.db'), tempPath('junk.db')];
   const sql = connect(newer);
-  await fill(await openDatabase(sql));
+  await fill(await openHistory(sql));
   await sql.exec('PRAGMA user_version = 99');
   writeFileSync(junk, 'not a database'.repeat(100));
   const bytes = [readFileSync(newer), readFileSync(junk)];
 
-  await expect(openDatabase(connect(newer))).rejects.toBeInstanceOf(NewerDatabase);
-  await expect(openDatabase(connect(junk))).rejects.toMatchObject({ message: 'file is not a database' });
+  await expect(openHistory(connect(newer))).rejects.toBeInstanceOf(NewerDatabase);
+  await expect(openHistory(connect(junk))).rejects.toMatchObject({ message: 'file is not a database' });
   expect([readFileSync(newer).equals(bytes[0]), readFileSync(junk).equals(bytes[1])]).toEqual([true, true]);
 });

@@ -6,7 +6,7 @@ import { importPick } from '../../scripts/node/importPick';
 import { connect, sha256 } from '../../scripts/node/platform';
 import { reportAccount, reportHistory } from '../../scripts/node/report';
 import { readExport } from '../../src/exports/readExport';
-import { openDatabase } from '../../src/storage/database';
+import { openHistory } from '../../src/importing/openHistory';
 import { saveExport } from '../../src/importing/save';
 import { listAccounts } from '../../src/storage/queries/accounts';
 import { createPace } from '../../src/utils/pace';
@@ -24,7 +24,7 @@ export async function forceAdd(db, pick, allTime = false, pace = createPace()) {
 }
 
 export async function databaseOf(...picks) {
-  const db = await openDatabase(connect());
+  const db = await openHistory(connect());
   for (const pick of picks) {
     await forceAdd(db, pick);
   }

@@ -3,7 +3,7 @@ import { connect, pickAt, sha256 } from '../../scripts/node/platform';
 import { importPick } from '../../scripts/node/importPick';
 import { openBackup } from '../../src/backup/backup';
 import { readSealed } from '../../src/backup/container';
-import { openDatabase } from '../../src/storage/database';
+import { openHistory } from '../../src/importing/openHistory';
 import { deleteSnapshot } from '../../src/importing/save';
 import { restoreAll } from '../../src/backup/restore';
 import { createPace } from '../../src/utils/pace';
@@ -30,6 +30,6 @@ const jobs = {
   restore: async (db) =>
     restoreAll(db, await openBackup(await readSealed(pickAt(input)[0]), '', sha256, pace), pace),
 };
-openDatabase(sql)
+openHistory(sql)
   .then(jobs[job])
   .then(() => console.log(calls));

@@ -1,6 +1,6 @@
 // `list` is 0 for followers and 1 for following. A `since` of 0 is unknown. Exports are referred to by
 // their position in date order.
-export const SCHEMA_1 = `
+export const VERSION_1 = `
 -- The record: what each export listed.
 
 CREATE TABLE snapshots (

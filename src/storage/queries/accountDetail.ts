@@ -1,17 +1,17 @@
-import { LISTS, type ListName } from '../../exports/types';
-import { Arrival } from '../../history/types';
+import { UNDATED } from '../../exports/types';
+import { formerNames, hasEnded, isDeleted, isListed, isLoss, latestIn } from '../../history/account';
+import { reasonOf, spanOf, type DatedReason } from '../../history/reasons';
+import type { Relation } from '../../history/relation';
+import { timelineOf, type Moment } from '../../history/timeline';
+import type { Follow, JudgedSnapshot, Span } from '../../history/types';
 import type { Sql } from '../database';
-import { dateOf, followUnfollowRows, type Reason } from './selections';
+import { readAccounts } from '../derived/readAccounts';
+import { readSnapshots } from '../record/snapshots';
+import { IS_IGNORED, isOnlyPossible, withinWindow } from './selections';
 
-/** Something happened after one export and by another. */
-export type Span = { after: number; by: number };
-
-export type Stint = {
-  list: ListName;
+export type FollowDetail = {
   since: number | null;
-  firstSeenAt: number;
-  arrivalUnclear: boolean;
-  /** The last export that listed it, if later ones do not reach back to it. */
+  /** The date of the last export that listed it, if later ones could not show it. */
   carriedFrom: number | null;
   end: (Span & { unclear: boolean }) | null;
 };
@@ -21,71 +21,100 @@ export type AccountDetail = {
   name: string;
   deleted: boolean;
   ignored: boolean;
+  relation: Relation;
   followUnfollow: 'certain' | 'possible' | null;
-  /** Oldest first, as are the stints. */
-  renames: (Span & { from: string; to: string })[];
-  stints: Stint[];
-  cleanedUpAt: number[];
+  /** The latest follow in each direction. */
+  theirs: FollowDetail | null;
+  mine: FollowDetail | null;
+  /** What is known of why they are lost, if they are. */
+  loss: DatedReason | null;
+  /** Latest first. */
+  formerNames: { name: string; lastSeenAt: number; inferred: boolean }[];
+  timeline: Moment[];
 };
 
-type FollowRow = Record<'list' | 'since' | 'arrival' | 'unclear' | 'firstSeenAt', number> &
-  Record<'lastSeenAt' | 'endedAt', number | null>;
+function describe(follow: Follow | undefined, snapshots: JudgedSnapshot[]): FollowDetail | null {
+  if (!follow) {
+    return null;
+  }
 
-function toStint({ list, since, arrival, unclear, firstSeenAt, lastSeenAt, endedAt }: FollowRow): Stint {
-  return {
-    list: LISTS[list],
-    since: since || null,
-    firstSeenAt,
-    arrivalUnclear: arrival === Arrival.unclear,
-    carriedFrom: endedAt === null ? lastSeenAt : null,
-    end:
-      endedAt === null || lastSeenAt === null
-        ? null
-        : { after: lastSeenAt, by: endedAt, unclear: unclear === 1 },
-  };
+  const since = follow.since === UNDATED ? null : follow.since;
+
+  if (hasEnded(follow)) {
+    return { since, carriedFrom: null, end: { ...spanOf(follow, snapshots), unclear: follow.unclear } };
+  }
+
+  const lastListing = snapshots[(follow.lastSeen ?? snapshots.length) - 1];
+  return { since, carriedFrom: isListed(follow) ? null : lastListing.exportedAt, end: null };
 }
 
 export async function readAccount(sql: Sql, id: number, windowDays: number): Promise<AccountDetail | null> {
-  const [account] = await sql.all<{ name: string; deleted: number; ignored: number | null }>(
-    'SELECT name, deleted, (SELECT max(ignored) FROM marks WHERE account_id = a.id) AS ignored FROM accounts a WHERE id = ?',
-    [id],
-  );
+  const [account] = await readAccounts(sql, [id]);
 
   if (!account) {
     return null;
   }
 
-  const follows = await sql.all<FollowRow>(
-    `SELECT list, since, arrival, unclear, ${dateOf('f.first_seen')} AS firstSeenAt,
-       ${dateOf('f.last_seen')} AS lastSeenAt, ${dateOf('f.ended_by')} AS endedAt
-     FROM follows f WHERE account_id = ? ORDER BY seq`,
+  const snapshots = await readSnapshots(sql);
+  const [{ relation, ignored, onlyPossible }] = await sql.all<{
+    relation: Relation;
+    ignored: number;
+    onlyPossible: number | null;
+  }>(
+    `SELECT relation, ${IS_IGNORED} AS ignored,
+       (SELECT min(${isOnlyPossible(windowDays)}) FROM events WHERE account_id = a.id AND ${withinWindow(windowDays)}) AS onlyPossible
+     FROM accounts a WHERE id = ?`,
     [id],
-  );
-  const renames = await sql.all<AccountDetail['renames'][number]>(
-    `SELECT name AS "from", renamed_to AS "to", ${dateOf('a.old_name_seen')} AS after, ${dateOf('a.position')} AS "by"
-     FROM aliases a WHERE account_id = ? ORDER BY seq`,
-    [id],
-  );
-  const [flag] = await sql.all<{ reason: Reason }>(
-    followUnfollowRows(windowDays, `mine.account_id = ${Math.trunc(id)}`),
   );
   const actions = await sql.all<{ at: number }>(
     'SELECT at_ms / 1000 AS at FROM marks m JOIN cleanup_actions c ON c.mark_id = m.id WHERE account_id = ?',
     [id],
   );
 
+  const theirs = latestIn(account, 'followers');
+  const lastRenames = new Map(account.renames.map((rename) => [rename.from, rename]));
+  const certainty = onlyPossible ? 'possible' : 'certain';
+
   return {
     id,
     name: account.name,
-    deleted: account.deleted === 1,
-    ignored: account.ignored === 1,
-    followUnfollow: flag ? (flag.reason === 'left' ? 'certain' : 'possible') : null,
-    renames,
-    stints: follows.map(toStint),
-    cleanedUpAt: actions.map((action) => action.at),
+    deleted: isDeleted(account),
+    ignored: ignored === 1,
+    relation,
+    followUnfollow: onlyPossible === null ? null : certainty,
+    theirs: describe(theirs, snapshots),
+    mine: describe(latestIn(account, 'following'), snapshots),
+    loss: isLoss(theirs) ? reasonOf(theirs, snapshots) : null,
+    formerNames: formerNames(account)
+      .flatMap((name) => lastRenames.get(name) ?? [])
+      .map(({ from, oldNameSeen, inferred }) => ({
+        name: from,
+        lastSeenAt: snapshots[oldNameSeen - 1].exportedAt,
+        inferred,
+      })),
+    timeline: timelineOf(
+      account,
+      snapshots,
+      actions.map(({ at }) => at),
+    ),
   };
 }
 
-export function latestStint({ stints }: AccountDetail, list: ListName): Stint | undefined {
-  return stints.filter((stint) => stint.list === list).at(-1);
+/** The account that was last listed under this name, or else the one that last gave it up. */
+export async function findAccount(sql: Sql, name: string): Promise<number | undefined> {
+  const [found] = await sql.all<{ id: number }>(
+    `SELECT id, 0 AS former, (SELECT max(coalesce(last_seen, 1e9)) FROM follows WHERE account_id = id) AS seen
+     FROM accounts WHERE name = ?
+     UNION ALL SELECT account_id, 1, position FROM renames WHERE old_name = ? ORDER BY former, seen DESC LIMIT 1`,
+    [name.toLowerCase(), name.toLowerCase()],
+  );
+  return found?.id;
+}
+
+/** Every rename that the export at `position` shows. */
+export function readRenames(sql: Sql, position: number): Promise<{ from: string; to: string }[]> {
+  return sql.all(
+    'SELECT old_name AS "from", new_name AS "to" FROM renames WHERE position = ? ORDER BY 1, 2',
+    [position],
+  );
 }

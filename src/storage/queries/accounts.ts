@@ -1,60 +1,140 @@
+import type { EventKind } from '../../history/events';
+import type { Reason } from '../../history/reasons';
+import type { Relation } from '../../history/relation';
 import type { Sql } from '../database';
-import { selectionSql, type Reason, type Selection } from './selections';
+import { FORMER_NAME_SEPARATOR } from '../derived/rows';
+import { IS_DONE, selectionSql, type Section, type Selection, type SelectionSql } from './selections';
 
-export type ListedAccount = {
+/** What puts an account into a list of events. */
+export type ListedEvent = {
+  event: EventKind | 'renamed' | null;
+  since: number | null;
+  after: number | null;
+  by: number | null;
+  reason: Reason | null;
+  reasonAt: number | null;
+};
+
+export type ListedAccount = ListedEvent & {
   id: number;
   name: string;
   deleted: number;
+  done: number;
+  relation: Relation;
   /** The former name that fits the search, or else the latest. */
   formerly: string | null;
-  reason: Reason;
-  at: number | null;
-  after: number | null;
+  /** Null where the follow does not stand, or has no date. */
+  followsYouSince: number | null;
   youFollowSince: number | null;
+  section: Section;
 };
 
 type ListOptions = { search?: string; limit?: number };
 
+/** The number of accounts in each section that has any. */
+export type SectionCounts = Partial<Record<Section, number>>;
+
+const EVENT_COLUMNS = {
+  event: 'e.kind',
+  since: 'nullif(e.since, 0)',
+  after: 'e.span_after',
+  by: 'e.span_by',
+  reason: 'e.reason',
+  reasonAt: 'e.reason_at',
+};
+
 /** A search finds any part of a current or former name. */
-export function listAccounts(
+export function searchText(search: string): string {
+  return search.trim().replace(/^@/, '').toLowerCase();
+}
+
+/** The query from FROM onwards, with its parameters. */
+function sourceOf({ events, where }: SelectionSql, text: string): { source: string; params: string[] } {
+  // CROSS JOIN makes SQLite start from the events, which their index narrows down.
+  const tables = events ? `${events} e CROSS JOIN accounts a ON a.id = e.account_id` : 'accounts a';
+  const fits = text ? ' AND (instr(a.name, ?) OR instr(a.former_names, ?))' : '';
+  return { source: `${tables} WHERE ${where}${fits}`, params: text ? [text, text] : [] };
+}
+
+export async function listAccounts(
   sql: Sql,
   selection: Selection,
-  { search = '', limit = -1 }: ListOptions = {},
+  options: ListOptions = {},
 ): Promise<ListedAccount[]> {
-  const text = search.trim().replace(/^@/, '').toLowerCase();
-  const { rows, order, large } = selectionSql(selection, text.length > 1);
-  // In a large list one letter soon fills a page. For more, a pass over all names beats looking up each row's.
-  const formerNameFits = 'SELECT account_id FROM aliases WHERE instr(name, ?)';
-  const found =
-    large && text.length > 1
-      ? `WHERE e.id IN (SELECT id FROM accounts NOT INDEXED WHERE instr(name, ?) UNION ALL ${formerNameFits})`
-      : `WHERE instr((SELECT name FROM accounts WHERE id = e.id), ?) OR e.id IN (${formerNameFits})`;
-  return sql.all<ListedAccount>(
-    `SELECT id, a.name, a.deleted, reason, at, after,
-       (SELECT name FROM aliases WHERE account_id = id AND name <> a.name
-        ORDER BY instr(name, ?) > 0 DESC, seq DESC LIMIT 1) AS formerly,
-       (SELECT nullif(since, 0) FROM follows WHERE account_id = id AND +list = 1
-        ORDER BY seq DESC LIMIT 1) AS youFollowSince
-     FROM (SELECT * FROM (${rows}) e ${text ? found : ''} ORDER BY ${order} LIMIT ${Math.trunc(limit)})
-     CROSS JOIN accounts a USING (id) ORDER BY ${order}`,
-    text ? [text, text, text] : [text],
+  const query = selectionSql(selection);
+  const { events, once = '1', order, sections } = query;
+  const text = searchText(options.search ?? '');
+  const { source, params } = sourceOf(query, text);
+  const eventColumns = Object.entries(EVENT_COLUMNS).map(
+    ([name, column]) => `${events ? column : 'NULL'} AS "${name}"`,
   );
+
+  const rows = await sql.all<Omit<ListedAccount, 'section'> & { section: number }>(
+    `SELECT a.id, a.name, a.deleted, a.relation, a.former_names AS formerly,
+       nullif(a.follower_since, 0) AS followsYouSince, nullif(a.following_since, 0) AS youFollowSince,
+       (a.following_since IS NOT NULL AND ${IS_DONE}) AS done, ${sections?.index ?? 0} AS section, ${eventColumns.join()}
+     FROM ${source} AND ${once}
+     ORDER BY ${sections ? 'section,' : ''} ${order} LIMIT ${Math.trunc(options.limit ?? -1)}`,
+    params,
+  );
+
+  return rows.map((row) => {
+    const former = row.formerly ? row.formerly.split(FORMER_NAME_SEPARATOR) : [];
+    const formerly = former.find((name) => name.includes(text)) ?? former[0] ?? null;
+    return Object.assign(row, { formerly, section: sections?.names[row.section] ?? 'main' });
+  });
+}
+
+export async function countSections(
+  sql: Sql,
+  selection: Selection,
+  search: string = '',
+): Promise<SectionCounts> {
+  const query = selectionSql(selection);
+  const { once, sections } = query;
+  const { source, params } = sourceOf(query, searchText(search));
+
+  const rows = await sql.all<{ section: number; count: number }>(
+    `SELECT ${sections?.index ?? 0} AS section, count(${once ? 'DISTINCT e.account_id' : '*'}) AS count
+     FROM ${source} ${sections ? 'GROUP BY section' : ''}`,
+    params,
+  );
+
+  const filled = rows.filter(({ count }) => count > 0);
+  return Object.fromEntries(filled.map(({ section, count }) => [sections?.names[section] ?? 'main', count]));
+}
+
+/** Accounts that are not confirmed, or only possibly in a list, stand apart and are not in its count. */
+export function totalOf({
+  notConfirmed: _notConfirmed,
+  possibly: _possibly,
+  ...counted
+}: SectionCounts): number {
+  return Object.values(counted).reduce((sum, count) => sum + count, 0);
 }
 
 export async function countAccounts(sql: Sql, selection: Selection): Promise<number> {
-  const [{ count }] = await sql.all<{ count: number }>(
-    `SELECT count(*) AS count FROM (${selectionSql(selection).rows})`,
-  );
-  return count;
+  return totalOf(await countSections(sql, selection));
 }
 
-/** `total` counts the whole list, whatever the search. */
-type ListPage = { selection: Selection; accounts: ListedAccount[]; total: number };
+export type ListPage = {
+  selection: Selection;
+  search: string;
+  accounts: ListedAccount[];
+  counts: SectionCounts;
+};
 
-export async function readListPage(sql: Sql, selection: Selection, options: ListOptions): Promise<ListPage> {
+export async function readListPage(
+  sql: Sql,
+  selection: Selection,
+  options: Required<ListOptions>,
+): Promise<ListPage> {
+  const { search } = options;
+  const accounts = await listAccounts(sql, selection, options);
   return {
     selection,
-    accounts: await listAccounts(sql, selection, options),
-    total: await countAccounts(sql, selection),
+    search,
+    accounts,
+    counts: accounts.length > 0 ? await countSections(sql, selection, search) : {},
   };
 }

@@ -1,56 +1,56 @@
+import { followersCertainty, followingCertainty, weakest, type Certainty } from '../../history/certainty';
+import type { Relation } from '../../history/relation';
 import type { JudgedSnapshot } from '../../history/types';
 import type { Sql } from '../database';
 import { readLatestSnapshots } from '../record/snapshots';
-import { countAccounts } from './accounts';
-import { FOLLOWS_ME, I_FOLLOW, IS_IGNORED } from './selections';
+import { countSections, listAccounts, type ListedAccount } from './accounts';
+import { readChanges, type Change } from './changes';
 
-export const CHANGE_KINDS = ['left', 'gained', 'renamed', 'unclear', 'leftEarlier'] as const;
+export type Figure = { count: number; certainty: Certainty };
 
-export type Overview = {
+export type Overview = Record<'followers' | 'following' | 'mutual', Figure> & {
   latest: JudgedSnapshot;
-  followers: number;
-  following: number;
-  mutual: number;
   /** Without the ignored. Null while the followers are not complete. */
   notFollowingBack: number | null;
   /** How many more would be in `notFollowingBack` if they were not ignored. */
   ignored: number;
-  change: (Record<(typeof CHANGE_KINDS)[number], number> & { since: number }) | null;
+  notConfirmed: number;
+  change: Change | null;
+  /** The first few of those whom the latest export shows lost. */
+  leavers: ListedAccount[];
 };
 
+const LEAVERS_SHOWN = 3;
+
 export async function readOverview(sql: Sql): Promise<Overview | null> {
-  const [latest, previous] = await readLatestSnapshots(sql);
+  const snapshots = (await readLatestSnapshots(sql)).reverse();
+  const latest = snapshots.at(-1);
 
   if (!latest) {
     return null;
   }
 
-  const [{ following, mutual, ignored }] = await sql.all<Record<'following' | 'mutual' | 'ignored', number>>(`
-    WITH followed AS MATERIALIZED (SELECT ${FOLLOWS_ME} AS back, ${IS_IGNORED} AS hidden FROM ${I_FOLLOW})
-    SELECT count(*) AS following, total(back) AS mutual, total(hidden AND NOT back) AS ignored FROM followed`);
+  const followed = await sql.all<{ relation: Relation; count: number }>(
+    'SELECT relation, count(*) AS count FROM accounts WHERE following_since IS NOT NULL GROUP BY relation',
+  );
+  const countOf = (relation: Relation): number =>
+    followed.find((each) => each.relation === relation)?.count ?? 0;
+  const followingCount = followed.reduce((sum, { count }) => sum + count, 0);
 
-  const change = previous && {
-    since: previous.exportedAt,
-    left: 0,
-    gained: 0,
-    renamed: 0,
-    unclear: 0,
-    leftEarlier: 0,
-  };
-
-  if (change) {
-    for (const kind of CHANGE_KINDS) {
-      change[kind] = await countAccounts(sql, { kind, position: latest.position });
-    }
-  }
+  const followers = { count: latest.followerCount, certainty: followersCertainty(latest) };
+  const following = { count: followingCount, certainty: followingCertainty(latest, followingCount) };
+  const { main = 0, notConfirmed = 0 } = await countSections(sql, { kind: 'notFollowingBack' });
+  const left = { kind: 'left', from: latest.position, to: latest.position } as const;
 
   return {
     latest,
-    followers: latest.standingFollowers,
+    followers,
     following,
-    mutual,
-    notFollowingBack: latest.complete ? following - mutual - ignored : null,
-    ignored: latest.complete ? ignored : 0,
-    change: change ?? null,
+    mutual: { count: countOf('mutual'), certainty: weakest(followers.certainty, following.certainty) },
+    notFollowingBack: latest.complete.followers ? main : null,
+    ignored: countOf('notFollowingBack') - main,
+    notConfirmed,
+    change: (await readChanges(sql, snapshots))[0] ?? null,
+    leavers: await listAccounts(sql, left, { limit: LEAVERS_SHOWN }),
   };
 }

@@ -1,137 +1,196 @@
-// Every list of accounts in the app, as SQL with the columns of `entry`.
-import { Arrival } from '../../history/types';
-import { DAY } from '../../utils/time';
+// Every list of accounts in the app. They only filter and order what src/history has concluded.
+import { LOSS_GROUPS, type EventKind } from '../../history/events';
+import type { Relation } from '../../history/relation';
+import { LIST_ID } from '../bulk';
+
+/** The parts of an export's change, with the events that each lists. */
+export const CHANGE_PARTS = {
+  left: ['lost'],
+  gained: ['gained'],
+  renamed: [],
+  back: ['back'],
+  away: ['away'],
+  found: ['found'],
+  unclear: ['unclearEnd', 'unclearStart'],
+  ownStart: ['ownStart'],
+  ownEnd: ['ownEnd'],
+} as const satisfies Record<string, EventKind[]>;
+export type ChangePart = keyof typeof CHANGE_PARTS;
+
+type PlainKind =
+  | 'everyone'
+  | 'followers'
+  | 'notFollowedBack'
+  | 'following'
+  | 'mutual'
+  | 'notFollowingBack'
+  | 'youStillFollow'
+  | 'ignored'
+  | 'cleanup';
 
 export type Selection =
-  | { kind: 'followers' | 'following' | 'mutual' | 'notFollowingBack' | 'youStillFollow' | 'ignored' }
+  | { kind: PlainKind }
   | { kind: 'followUnfollow'; windowDays: number }
-  /** The change that the export at `position` shows. */
-  | { kind: 'left' | 'leftEarlier' | 'gained' | 'renamed' | 'unclear'; position: number }
-  | { kind: 'lostIn' | 'gainedIn'; start: number; end: number }
-  | { kind: 'cleanup' };
+  /** What the exports from one position to another show. */
+  | { kind: ChangePart; from: number; to: number }
+  | { kind: 'doneConfirmed' | 'doneStillFollowed'; position: number }
+  | { kind: 'gainedIn'; start: number; end: number };
 
-/** Why an account is in a list, which decides what `at` and `after` mean. */
-export type Reason =
-  | 'followsYou'
-  | 'youFollow'
-  | 'left'
-  | 'possiblyLeftEarly'
-  | 'renamed'
-  | 'leftOrRenamed'
-  | 'newOrRenamed'
-  | 'ignored';
+export type Section = 'main' | 'notConfirmed' | 'possibly' | (typeof LOSS_GROUPS)[number];
 
-/** A `large` list can hold every follower. */
-type SelectionSql = { rows: string; order: string; large: boolean };
+/** The accounts are `a`. In a list of events, each account's event is `e`. */
+export type SelectionSql = {
+  /** A table or subquery with the columns of `events`. */
+  events?: string;
+  where: string;
+  /** Leaves one event for each account. */
+  once?: string;
+  order: string;
+  /** The list's sections in order, and the SQL for a row's index in them. */
+  sections?: { names: readonly Section[]; index: string };
+};
 
-export const dateOf = (position: string): string =>
+const dateOf = (position: string | number): string =>
   `(SELECT exported_at FROM snapshots WHERE position = ${position})`;
 
-function entry(reason: string, at: string, after: string = 'NULL', sortBy: string = at): string {
-  return `SELECT f.account_id AS id, ${reason} AS reason, ${at} AS at, ${after} AS after, ${sortBy} AS rank`;
+const isDoneBetween = (from: string, to: string): string => `a.id IN (
+  SELECT account_id FROM marks m JOIN cleanup_actions c ON c.mark_id = m.id
+  WHERE account_id IS NOT NULL AND at_ms / 1000 >= ${from} AND at_ms / 1000 < ${to})`;
+
+/** Done is only intent, until an export that was built later confirms it or not. */
+export const IS_DONE = isDoneBetween(
+  '(SELECT max(exported_at) FROM snapshots)',
+  String(Number.MAX_SAFE_INTEGER),
+);
+export const IS_IGNORED = 'a.id IN (SELECT account_id FROM marks WHERE ignored AND account_id IS NOT NULL)';
+
+const IS_FOLLOWED = 'a.following_since IS NOT NULL';
+const NEWEST_FOLLOWED_FIRST = 'a.following_since DESC, a.id';
+
+function quoted(words: readonly (Relation | EventKind)[]): string {
+  return words.map((word) => `'${word}'`).join();
 }
 
-const quoted = (reason: Reason): string => `'${reason}'`;
-const began = (reason: Reason): string => entry(quoted(reason), 'nullif(f.since, 0)');
-/** For lists that can hold every follower, and are read in the order of an index. */
-const BEGAN_IN_ORDER = entry(quoted('followsYou'), 'nullif(f.since, 0)', 'NULL', 'f.begins_at');
-const ended = (reason: string): string => entry(reason, dateOf('f.ended_by'), dateOf('f.last_seen'));
-
-function stands(list: 0 | 1): string {
-  return `EXISTS (SELECT 1 FROM follows s WHERE s.account_id = f.account_id AND +s.list = ${list} AND s.ended_by IS NULL)`;
+function followedAs(...relations: Relation[]): string {
+  return `${IS_FOLLOWED} AND a.relation IN (${quoted(relations)})`;
 }
 
-export const IS_IGNORED = 'EXISTS (SELECT 1 FROM marks m WHERE m.account_id = f.account_id AND m.ignored)';
-const IS_DELETED = '(SELECT deleted FROM accounts WHERE id = f.account_id)';
-export const I_FOLLOW = 'follows f INDEXED BY follows_by_start WHERE f.list = 1 AND f.ended_by IS NULL';
-export const FOLLOWS_ME = stands(0);
-const ENDED = 'follows f INDEXED BY follows_by_end WHERE f.list = 0 AND f.last_seen IS NOT NULL';
-const ARRIVED = 'follows f INDEXED BY follows_by_arrival WHERE f.list = 0 AND f.arrival IN (1, 2)';
-/** The follows that the trend counts as new. */
-export const HAS_OWN_START = `arrival IN (${Arrival.earlier}, ${Arrival.new})`;
-
-/** While some followers are unknown, nobody can be said not to follow back. */
-const COMPLETE = "(SELECT verdict->>'complete' FROM snapshots ORDER BY position DESC LIMIT 1)";
-const NOT_FOLLOWING_BACK = `FROM ${I_FOLLOW} AND ${COMPLETE} AND NOT ${FOLLOWS_ME} AND NOT ${IS_IGNORED}`;
-
-/** Done is only intent, and hides an account until the next export comes in. */
-const DONE_SINCE_LAST_EXPORT = `EXISTS (
-  SELECT 1 FROM marks m JOIN cleanup_actions c ON c.mark_id = m.id WHERE m.account_id = f.account_id
-  AND c.at_ms >= 1000 * (SELECT imported_at FROM snapshots ORDER BY position DESC LIMIT 1))`;
-
-/** `f` is a follower's lost follow, and `mine` the user's follow of the same account. */
-const LOST_AND_FOLLOWED = `
-  FROM follows mine CROSS JOIN follows f ON f.account_id = mine.account_id
-  WHERE mine.list = 1 AND +f.list = 0 AND f.ended_by IS NOT NULL AND NOT f.unclear
-  AND NOT ${IS_DELETED}`;
-
-function nextFollow(condition: string): string {
-  return `EXISTS (SELECT 1 FROM follows n WHERE n.account_id = f.account_id AND +n.list = 0 AND n.seq > f.seq AND ${condition})`;
+function isLastEvent(condition: string): string {
+  // The + keeps SQLite on the account's few events, and off the index of all of that kind.
+  return `NOT EXISTS (SELECT 1 FROM events later WHERE later.account_id = e.account_id AND +later.kind = e.kind
+    AND (later.position, later.seq) > (e.position, e.seq) AND ${condition})`;
 }
 
-export function followUnfollowRows(windowDays: number, condition: string): string {
-  const windowEnd = `mine.since + ${Math.trunc(windowDays) * DAY}`;
-  const reason = `iif(${dateOf('f.ended_by')} <= ${windowEnd}, ${quoted('left')}, ${quoted('possiblyLeftEarly')})`;
-  const stints = `${ended(reason)} ${LOST_AND_FOLLOWED} AND ${condition}
-    AND f.since > 0 AND mine.since > f.since AND mine.since <= ${dateOf('f.ended_by')}
-    AND (mine.ended_by IS NULL OR mine.ended_by >= f.ended_by) AND ${dateOf('f.last_seen')} < ${windowEnd}
-    AND NOT ${nextFollow('n.since > 0 AND n.since <= mine.since')}`;
-  // One row an account: a certain stint before a possible one, then the latest.
-  return `SELECT id, reason, at, after, rank FROM (
-    SELECT *, row_number() OVER (PARTITION BY id ORDER BY reason, at DESC) AS place FROM (${stints})) WHERE place = 1`;
+/** Gives rows of another table the columns of `events`. */
+function asEvents(
+  columns: { kind: string; position: string; since: string; span?: string[] },
+  source: string,
+): string {
+  const [after, by] = columns.span ?? ['NULL', 'NULL'];
+  return `(SELECT account_id, '${columns.kind}' AS kind, ${columns.position} AS position, ${columns.since} AS since,
+    ${after} AS span_after, ${by} AS span_by, NULL AS reason, NULL AS reason_at FROM ${source} GROUP BY account_id)`;
 }
 
-function rowsOf(selection: Selection, byAccount: boolean): string {
-  const followers = `${BEGAN_IN_ORDER} FROM follows f WHERE ${byAccount ? '+' : ''}f.list = 0`;
-  const left = ended(quoted('left'));
-  const at = 'position' in selection ? Math.trunc(selection.position) : 0;
-  const during =
-    'start' in selection ? `BETWEEN ${Math.trunc(selection.start)} AND ${Math.trunc(selection.end) - 1}` : '';
+function changeSql(part: ChangePart, from: number, to: number): SelectionSql {
+  if (part === 'renamed') {
+    const span = [dateOf('r.old_name_seen'), dateOf('r.position')];
+    const source = `renames r WHERE position BETWEEN ${from} AND ${to}`;
+    const events = asEvents({ kind: 'renamed', position: 'max(position)', since: 'NULL', span }, source);
+    return { events, where: '1', order: 'e.position DESC, a.name' };
+  }
 
+  const selection = {
+    events: 'events',
+    where: `e.kind IN (${quoted(CHANGE_PARTS[part])}) AND e.position BETWEEN ${from} AND ${to}`,
+    once: isLastEvent(`+later.position <= ${to}`),
+  };
+
+  if (from < to) {
+    return { ...selection, order: 'e.position DESC' };
+  }
+
+  return part === 'left'
+    ? { ...selection, order: 'e.since, a.id', sections: { names: LOSS_GROUPS, index: 'e.loss_group' } }
+    : { ...selection, order: 'e.since DESC, e.kind, a.id' };
+}
+
+export function withinWindow(windowDays: number): string {
+  return `possible_window <= ${Math.trunc(windowDays)}`;
+}
+
+export function isOnlyPossible(windowDays: number): string {
+  return `coalesce(certain_window > ${Math.trunc(windowDays)}, 1)`;
+}
+
+function followUnfollowSql(windowDays: number): SelectionSql {
+  const place = `row_number() OVER (PARTITION BY account_id ORDER BY ${isOnlyPossible(windowDays)}, position DESC)`;
+  return {
+    events: `(SELECT *, ${place} AS place FROM events WHERE ${withinWindow(windowDays)})`,
+    where: `e.place = 1 AND NOT ${IS_IGNORED}`,
+    order: 'e.position DESC, a.id',
+    sections: { names: ['main', 'possibly'], index: isOnlyPossible(windowDays) },
+  };
+}
+
+/** The accounts that were marked Done between the previous export and this one, and whose follow is so. */
+function doneSql(position: number, follow: string): SelectionSql {
+  return {
+    where: `${isDoneBetween(dateOf(position - 1), dateOf(position))} AND EXISTS (
+      SELECT 1 FROM follows WHERE account_id = a.id AND +list = ${LIST_ID.following} AND ${follow})`,
+    order: 'a.name',
+  };
+}
+
+/** A + before `list` keeps SQLite on the account's own follows, and off the index of the whole list. */
+export function selectionSql(selection: Selection): SelectionSql {
   switch (selection.kind) {
+    case 'everyone':
+      return { where: '1', order: 'a.name' };
     case 'followers':
-      return `${followers} AND f.ended_by IS NULL`;
+      return { where: 'a.follower_since IS NOT NULL', order: 'a.follower_since DESC' };
+    case 'notFollowedBack':
+      return { where: `a.relation = ${quoted(['follower'])}`, order: 'a.follower_since DESC' };
     case 'following':
-      return `${began('youFollow')} FROM ${I_FOLLOW}`;
+      return { where: IS_FOLLOWED, order: NEWEST_FOLLOWED_FIRST };
     case 'mutual':
-      return `${began('youFollow')} FROM ${I_FOLLOW} AND ${FOLLOWS_ME}`;
+      return { where: followedAs('mutual'), order: NEWEST_FOLLOWED_FIRST };
     case 'notFollowingBack':
-      return `${began('youFollow')} ${NOT_FOLLOWING_BACK}`;
+      return {
+        where: `${followedAs('notFollowingBack', 'notConfirmed')} AND NOT ${IS_IGNORED}`,
+        order: NEWEST_FOLLOWED_FIRST,
+        sections: { names: ['main', 'notConfirmed'], index: `(a.relation = ${quoted(['notConfirmed'])})` },
+      };
     case 'cleanup':
-      return `${began('youFollow')} ${NOT_FOLLOWING_BACK} AND NOT ${DONE_SINCE_LAST_EXPORT}`;
+      return {
+        where: `${followedAs('notFollowingBack')} AND NOT ${IS_IGNORED} AND NOT ${IS_DONE}`,
+        order: 'a.following_since, a.id',
+      };
     case 'youStillFollow':
-      return `${left} ${LOST_AND_FOLLOWED} AND mine.ended_by IS NULL AND NOT ${IS_IGNORED}
-        AND NOT ${FOLLOWS_ME} AND NOT ${nextFollow('1')}`;
+      return {
+        events: `(SELECT e.* FROM accounts a CROSS JOIN events e ON e.account_id = a.id
+          WHERE ${IS_FOLLOWED} AND a.you_still_follow)`,
+        where: `+e.kind = ${quoted(['lost'])} AND NOT ${IS_IGNORED}`,
+        once: isLastEvent('1'),
+        order: 'e.position DESC, a.id',
+      };
     case 'followUnfollow':
-      return followUnfollowRows(selection.windowDays, `NOT ${IS_IGNORED}`);
+      return followUnfollowSql(selection.windowDays);
     case 'ignored':
-      return `${entry(quoted('ignored'), 'NULL', 'NULL', 'max(f.id)')} FROM marks f WHERE f.ignored AND f.account_id IS NOT NULL GROUP BY f.account_id`;
-    case 'left':
-      return `${left} FROM ${ENDED} AND f.ended_by = ${at} AND f.unclear = 0 AND f.last_seen = ${at - 1}`;
-    case 'leftEarlier':
-      return `${left} FROM ${ENDED} AND f.ended_by = ${at} AND f.unclear = 0 AND f.last_seen < ${at - 1}`;
-    case 'gained':
-      return `${began('followsYou')} FROM ${ARRIVED} AND f.first_seen = ${at} AND f.arrival = ${Arrival.new}`;
-    case 'renamed':
-      return `${entry(quoted('renamed'), dateOf(`${at}`), dateOf('f.old_name_seen'))} FROM aliases f WHERE f.position = ${at} GROUP BY f.account_id`;
-    case 'unclear':
-      return `${ended(quoted('leftOrRenamed'))} FROM ${ENDED} AND f.ended_by = ${at} AND f.unclear = 1
-        UNION ALL ${entry(quoted('newOrRenamed'), dateOf(`${at}`))} FROM ${ARRIVED} AND f.first_seen = ${at} AND f.arrival = ${Arrival.unclear}`;
-    case 'lostIn':
-      return `${left} FROM ${ENDED} AND f.unclear = 0 AND f.ended_by IN (SELECT position FROM snapshots WHERE exported_at ${during})`;
-    case 'gainedIn':
-      return `${followers} AND f.begins_at ${during} AND ${HAS_OWN_START}`;
+      return { where: IS_IGNORED, order: '(SELECT max(id) FROM marks WHERE account_id = a.id) DESC' };
+    case 'doneConfirmed':
+      return doneSql(selection.position, `ended_by = ${selection.position} AND NOT unclear`);
+    case 'doneStillFollowed':
+      return doneSql(
+        selection.position,
+        `${selection.position} BETWEEN first_seen AND coalesce(last_seen, ${selection.position})`,
+      );
+    case 'gainedIn': {
+      const source = `follows WHERE list = ${LIST_ID.followers} AND own_start
+        AND starts_at >= ${Math.trunc(selection.start)} AND starts_at < ${Math.trunc(selection.end)}`;
+      const events = asEvents({ kind: 'gained', position: 'NULL', since: 'max(starts_at)' }, source);
+      return { events, where: '1', order: 'e.since DESC' };
+    }
+    default:
+      return changeSql(selection.kind, Math.trunc(selection.from), Math.trunc(selection.to));
   }
-}
-
-/** `byAccount` keeps SQLite from walking a large list's index, for a caller that names the accounts. */
-export function selectionSql(selection: Selection, byAccount: boolean = false): SelectionSql {
-  const rows = rowsOf(selection, byAccount);
-  const large = selection.kind === 'followers' || selection.kind === 'gainedIn';
-
-  if (selection.kind === 'cleanup') {
-    return { rows, large, order: 'rank, id' };
-  }
-
-  return { rows, large, order: large ? 'rank DESC' : 'reason, rank DESC, id' };
 }

@@ -1,78 +1,121 @@
+import { followerCurve, type CurvePoint } from '../../history/curve';
+import type { EventKind } from '../../history/events';
 import { periodsBetween, type Period, type PeriodUnit } from '../../history/periods';
-import { selectColumns } from '../bulk';
+import {
+  comparedIn,
+  lossesIn,
+  trendRows,
+  type PeriodLosses,
+  type ShownLosses,
+  type TrendRow,
+} from '../../history/trend';
+import type { JudgedSnapshot } from '../../history/types';
+import { DAY } from '../../utils/time';
+import { LIST_ID, selectColumns } from '../bulk';
 import type { Sql } from '../database';
-import { HAS_OWN_START } from './selections';
+import { readSnapshots } from '../record/snapshots';
 
-/** `lost` is null before the first export, where losses are unknown. */
-export type TrendRow = Period & { lost: number | null; gained: number };
+const FOLLOWERS = `follows WHERE list = ${LIST_ID.followers}`;
 
-/** An export, with the follows that it shows ended, and those of them that are certain losses. */
-type ExportEnds = { at: number; ended: number; lost: number };
+/** The chart's ranges, in days before the latest export. `tracked` is the time since the first. */
+export const CHART_RANGES = { tracked: null, month: 30, year: 365, all: Infinity } as const;
+export type ChartRange = keyof typeof CHART_RANGES;
 
-type Timeline = { firstFollowerAt: number; exports: ExportEnds[] };
+const SHORTEST_CHART = 7 * DAY;
 
-/** Null with nothing stored. */
-export async function readTimeline(sql: Sql): Promise<Timeline | null> {
-  const ends = `SELECT count(*) FROM follows WHERE list = 0 AND ended_by = position AND last_seen IS NOT NULL`;
-  const exports = await sql.all<ExportEnds>(
-    `SELECT exported_at AS at, (${ends}) AS ended, (${ends} AND unclear = 0) AS lost FROM snapshots ORDER BY position`,
+function readEnds(sql: Sql, kind: EventKind): Promise<ShownLosses[]> {
+  return sql.all(
+    `SELECT position, span_after AS after, span_by AS "by", count(*) AS count FROM events
+     WHERE kind = ? GROUP BY position, span_after, span_by`,
+    [kind],
   );
-
-  if (exports.length === 0) {
-    return null;
-  }
-
-  const [{ first }] = await sql.all<{ first: number | null }>(
-    'SELECT min(begins_at) AS first FROM follows WHERE list = 0',
-  );
-  return { firstFollowerAt: Math.min(first ?? Infinity, exports[0].at), exports };
 }
 
-async function countBegun(sql: Sql, periods: Period[], condition: string): Promise<number[]> {
-  const count = `(SELECT count(*) FROM follows
-    WHERE list = 0 AND begins_at >= p.value->>0 AND begins_at < p.value->>1 AND ${condition})`;
+/** The time from the first follower to the latest export. */
+export async function readLifetime(sql: Sql, snapshots: JudgedSnapshot[]): Promise<Period> {
+  const [{ first }] = await sql.all<{ first: number | null }>(
+    `SELECT (SELECT starts_at FROM ${FOLLOWERS} ORDER BY starts_at LIMIT 1) AS first`,
+  );
+  return {
+    start: Math.min(first ?? Infinity, snapshots[0].exportedAt),
+    end: snapshots[snapshots.length - 1].exportedAt,
+  };
+}
+
+async function countStarts(sql: Sql, periods: Period[], condition: string): Promise<number[]> {
+  const count = `(SELECT count(*) FROM ${FOLLOWERS} AND starts_at >= p.value->>0 AND starts_at < p.value->>1 AND ${condition})`;
   const bounds = JSON.stringify(periods.map(({ start, end }) => [start, end]));
-  return (await selectColumns<[number[]]>(sql, [count], 'json_each(?) p', [bounds]))[0];
+  return (await selectColumns<{ counts: number[] }>(sql, { counts: count }, 'jsonb_each(?) p', [bounds]))
+    .counts;
 }
 
 /** Newest first, from the latest export back to the first follower. */
 export async function readTrend(sql: Sql, unit: PeriodUnit): Promise<TrendRow[]> {
-  const timeline = await readTimeline(sql);
+  const snapshots = await readSnapshots(sql);
 
-  if (!timeline) {
+  if (snapshots.length === 0) {
     return [];
   }
 
-  const { exports, firstFollowerAt } = timeline;
-  const periods = periodsBetween(unit, firstFollowerAt, exports[exports.length - 1].at);
-  const gained = await countBegun(sql, periods, HAS_OWN_START);
-
-  let next = 0;
-  const rows = periods.map(({ start, end }, i) => {
-    let lost = 0;
-
-    while (next < exports.length && exports[next].at < end) {
-      lost += exports[next++].lost;
-    }
-
-    return { start, end, lost: next === 0 ? null : lost, gained: gained[i] };
-  });
-  return rows.reverse();
+  const { start, end } = await readLifetime(sql, snapshots);
+  const periods = periodsBetween(unit, start, end);
+  const gained = await countStarts(sql, periods, 'own_start');
+  return trendRows(periods, gained, snapshots, await readEnds(sql, 'lost')).reverse();
 }
 
-/** The follower count at each of the ascending times: follows begun by then, less those ended by then. */
-export async function readCurve(sql: Sql, { exports }: Timeline, times: number[]): Promise<number[]> {
-  const spans = times.map((time, i) => ({ start: i === 0 ? 0 : times[i - 1] + 1, end: time + 1 }));
-  const begun = await countBegun(sql, spans, '1');
-  let count = 0;
-  let next = 0;
-  return times.map((time, i) => {
-    count += begun[i];
+/** `from` and `to` are the positions of the exports that show the losses. */
+export type PeriodDetail = { lost: PeriodLosses | null; from: number; to: number };
 
-    while (next < exports.length && exports[next].at <= time) {
-      count -= exports[next++].ended;
+export async function readPeriod(sql: Sql, period: Period): Promise<PeriodDetail> {
+  const snapshots = await readSnapshots(sql);
+  const positions = comparedIn(period, snapshots).map(({ position }) => position);
+  return {
+    lost: lossesIn(period, snapshots, await readEnds(sql, 'lost')),
+    from: positions[0] ?? 0,
+    to: positions.at(-1) ?? 0,
+  };
+}
+
+/** The follower curve at these times, which are not after the latest export. */
+export async function readCurve(
+  sql: Sql,
+  snapshots: JudgedSnapshot[],
+  wanted: number[],
+): Promise<CurvePoint[]> {
+  const isWanted = new Set(wanted);
+  const times = Array.from(
+    Float64Array.from(new Set([...wanted, ...snapshots.map((each) => each.exportedAt)])).sort(),
+  );
+  const steps = times.map((time, i) => ({ start: i === 0 ? 0 : times[i - 1] + 1, end: time + 1 }));
+
+  let total = 0;
+  const begun = (await countStarts(sql, steps, '1')).map((count) => (total += count));
+  const losses = await readEnds(sql, 'lost');
+  const unclearEnds = await readEnds(sql, 'unclearEnd');
+  return followerCurve({ times, begun, losses, unclearEnds, snapshots }).filter(({ at }) => isWanted.has(at));
+}
+
+/** One point for each day: at its last export, or else at its end. */
+export async function readChart(sql: Sql, range: ChartRange): Promise<CurvePoint[]> {
+  const snapshots = await readSnapshots(sql);
+
+  if (snapshots.length === 0) {
+    return [];
+  }
+
+  const { start, end } = await readLifetime(sql, snapshots);
+  const days = CHART_RANGES[range];
+  const from = Math.max(start, days === null ? snapshots[0].exportedAt : end - days * DAY);
+  let passed = 0;
+
+  const times = periodsBetween('day', Math.min(from, end - SHORTEST_CHART), end).map((day) => {
+    while (passed < snapshots.length && snapshots[passed].exportedAt < day.end) {
+      passed++;
     }
 
-    return count;
+    const lastExportAt = snapshots[passed - 1]?.exportedAt ?? 0;
+    return lastExportAt >= day.start ? lastExportAt : day.end - 1;
   });
+
+  return readCurve(sql, snapshots, times);
 }

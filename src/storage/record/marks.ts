@@ -4,6 +4,8 @@ import type { Pace } from '../../utils/pace';
 import { inIdRanges } from '../bulk';
 import type { Database, Sql } from '../database';
 
+// CROSS JOIN and + keep SQLite going from a mark to its account's few follows, and off the indexes of whole lists.
+
 const MARKS_PER_CALL = 500;
 
 function anchor(sql: Sql, marks: string): Promise<void> {
@@ -12,7 +14,7 @@ function anchor(sql: Sql, marks: string): Promise<void> {
     WITH chosen AS (SELECT id, account_id FROM marks WHERE ${marks}),
     names AS (
       SELECT c.id, c.account_id, a.name FROM chosen c JOIN accounts a ON a.id = c.account_id
-      UNION SELECT c.id, c.account_id, a.name FROM chosen c JOIN aliases a USING (account_id)
+      UNION SELECT c.id, c.account_id, r.old_name FROM chosen c JOIN renames r USING (account_id)
       UNION SELECT c.id, c.account_id, f.listed_as FROM chosen c CROSS JOIN follows f USING (account_id)
         WHERE f.listed_as IS NOT NULL)
     SELECT n.id, f.list, n.name, f.since FROM names n CROSS JOIN follows f USING (account_id)
@@ -27,7 +29,7 @@ export function reattachMarks(sql: Sql, pace: Pace): Promise<void> {
         SELECT f.account_id FROM anchors n CROSS JOIN follows f
         WHERE n.mark_id = marks.id AND +f.list = n.list AND +f.since = n.since AND f.account_id IN (
           SELECT id FROM accounts WHERE name = n.name
-          UNION SELECT account_id FROM aliases WHERE name = n.name
+          UNION SELECT account_id FROM renames WHERE old_name = n.name
           UNION SELECT account_id FROM follows WHERE listed_as = n.name)
         GROUP BY f.account_id ORDER BY count(*) DESC, min(n.id) LIMIT 1)
       WHERE ${range}`);

@@ -1,0 +1,90 @@
+// Derives the history from the record: all of it, or the step to the newest export alone.
+import { LISTS } from '../exports/types';
+import { judgeCoverage } from '../history/coverage';
+import { Ledger } from '../history/ledger';
+import { changesEveryStanding } from '../history/relation';
+import { step } from '../history/step';
+import type { Delta, JudgedSnapshot } from '../history/types';
+import type { Sql } from '../storage/database';
+import { loadLedger } from '../storage/derived/readAccounts';
+import { clearDerived, saveLedger } from '../storage/derived/writeAccounts';
+import { reattachMarks } from '../storage/record/marks';
+import { readOwnActions } from '../storage/record/ownActions';
+import { readDeltas, readOutlines } from '../storage/record/readRuns';
+import { readSnapshots, writeOutline, writeVerdict } from '../storage/record/snapshots';
+import type { Pace } from '../utils/pace';
+
+function sizeOf(delta: Delta): number {
+  return LISTS.reduce(
+    (sum, list) => sum + delta[list].dropped.names.length + delta[list].added.names.length,
+    1,
+  );
+}
+
+/** Steps through the last of the snapshots, one for each delta, and stores the outcome. */
+async function stepThrough(
+  sql: Sql,
+  ledger: Ledger,
+  snapshots: JudgedSnapshot[],
+  deltas: Delta[],
+  pace: Pace,
+): Promise<void> {
+  const judged = snapshots.slice(0, snapshots.length - deltas.length);
+  const total = deltas.reduce((sum, delta) => sum + sizeOf(delta), 0);
+  const stepping = pace.share(0, 0.35);
+  let done = 0;
+
+  for (const delta of deltas) {
+    const snapshot = snapshots[judged.length];
+    const next = { snapshot, delta, ownActions: await readOwnActions(sql, snapshot.id) };
+    const verdict = await step(
+      ledger,
+      judged,
+      next,
+      stepping.share(done / total, (done + sizeOf(delta)) / total),
+    );
+
+    await writeVerdict(sql, snapshot.id, verdict);
+    judged.push({ ...snapshot, ...verdict });
+    done += sizeOf(delta);
+  }
+
+  await saveLedger(sql, ledger, judged, pace.share(0.35, 0.98));
+  await reattachMarks(sql, pace.share(0.98, 1));
+
+  // The last chance to cancel before the commit.
+  await pace.pause();
+}
+
+/** Adds the newest snapshot to the history of the others. `delta` is its change from the one before. */
+export async function advance(sql: Sql, delta: Delta, pace: Pace): Promise<void> {
+  const snapshots = await readSnapshots(sql);
+  const earlier = snapshots.slice(0, -1);
+  const previous = earlier.at(-1);
+  const everyFollowed =
+    previous !== undefined &&
+    changesEveryStanding(previous, judgeCoverage(snapshots[earlier.length], earlier));
+
+  const ledger = await loadLedger(sql, delta, everyFollowed, pace.share(0, 0.1));
+  await stepThrough(sql, ledger, snapshots, [delta], pace.share(0.1, 1));
+}
+
+/** Rebuilds the accounts and the verdicts. */
+export async function replay(sql: Sql, pace: Pace): Promise<void> {
+  await clearDerived(sql, pace);
+  const snapshots = await readSnapshots(sql);
+  const deltas = await readDeltas(sql, snapshots.length, pace.share(0, 0.15));
+  await stepThrough(sql, new Ledger(), snapshots, deltas, pace.share(0.15, 1));
+}
+
+/** Derives everything from the record alone, the outlines too, which no other change affects. */
+export async function deriveAll(sql: Sql, pace: Pace): Promise<void> {
+  const snapshots = await readSnapshots(sql);
+  const outlines = await readOutlines(sql, snapshots, pace.share(0, 0.1));
+
+  for (const [index, { id }] of snapshots.entries()) {
+    await writeOutline(sql, id, outlines[index]);
+  }
+
+  await replay(sql, pace.share(0.1, 1));
+}

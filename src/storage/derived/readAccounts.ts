@@ -1,0 +1,180 @@
+// Brings stored accounts back as the objects that the rules work on.
+import { LISTS } from '../../exports/types';
+import { NO_GAPS } from '../../history/arrivals';
+import { Ledger } from '../../history/ledger';
+import type { Account, ArrivalKind, Delta } from '../../history/types';
+import type { Pace } from '../../utils/pace';
+import { GIVEN, inCalls, lastIdIn, LIST_ID, selectColumns } from '../bulk';
+import type { Sql, SqlValue } from '../database';
+
+type Columns<Row> = { [Key in keyof Row]: Row[Key][] };
+
+type FollowRow = Record<'accountId' | 'list' | 'since' | 'firstSeen' | 'unclear', number> &
+  Record<'lastSeen' | 'endedBy', number | null> &
+  Record<'listedAs' | 'gaps' | 'explanation', string | null> & { arrival: ArrivalKind };
+
+type RenameRow = Record<'accountId' | 'oldNameSeen' | 'position' | 'inferred', number> &
+  Record<'from' | 'to', string>;
+
+const FOLLOW_COLUMNS: Record<keyof FollowRow, string> = {
+  accountId: 'account_id',
+  list: 'list',
+  since: 'since',
+  listedAs: 'listed_as',
+  arrival: 'arrival',
+  firstSeen: 'first_seen',
+  lastSeen: 'last_seen',
+  endedBy: 'ended_by',
+  unclear: 'unclear',
+  gaps: 'gaps',
+  explanation: 'explanation',
+};
+
+const RENAME_COLUMNS: Record<keyof RenameRow, string> = {
+  accountId: 'account_id',
+  from: 'old_name',
+  to: 'new_name',
+  oldNameSeen: 'old_name_seen',
+  position: 'position',
+  inferred: 'inferred',
+};
+
+function inSequence(table: string): string {
+  return `(SELECT * FROM ${table} WHERE account_id ${GIVEN} ORDER BY account_id, seq)`;
+}
+
+async function addFollows(sql: Sql, accounts: Map<number, Account>, given: SqlValue[]): Promise<void> {
+  const rows = await selectColumns<Columns<FollowRow>>(sql, FOLLOW_COLUMNS, inSequence('follows'), given);
+
+  rows.accountId.forEach((id, i) => {
+    const account = accounts.get(id);
+    const gaps = rows.gaps[i];
+    const explanation = rows.explanation[i];
+
+    account?.follows.push({
+      account,
+      list: LISTS[rows.list[i]],
+      since: rows.since[i],
+      name: rows.listedAs[i] ?? account.name,
+      arrival: rows.arrival[i],
+      firstSeen: rows.firstSeen[i],
+      lastSeen: rows.lastSeen[i],
+      endedBy: rows.endedBy[i],
+      unclear: rows.unclear[i] === 1,
+      gaps: gaps === null ? NO_GAPS : JSON.parse(gaps),
+      explanation: explanation === null ? null : JSON.parse(explanation),
+    });
+  });
+}
+
+async function addRenames(sql: Sql, accounts: Map<number, Account>, given: SqlValue[]): Promise<void> {
+  const rows = await selectColumns<Columns<RenameRow>>(sql, RENAME_COLUMNS, inSequence('renames'), given);
+
+  rows.accountId.forEach((id, i) => {
+    const account = accounts.get(id);
+
+    if (account) {
+      account.renames = account.renames.concat({
+        from: rows.from[i],
+        to: rows.to[i],
+        oldNameSeen: rows.oldNameSeen[i],
+        position: rows.position[i],
+        inferred: rows.inferred[i] === 1,
+      });
+    }
+  });
+}
+
+export async function readAccounts(sql: Sql, ids: number[]): Promise<Account[]> {
+  const given = [JSON.stringify(ids)];
+  const source = `accounts WHERE id ${GIVEN}`;
+  const rows = await selectColumns<{ id: number[]; name: string[] }>(
+    sql,
+    { id: 'id', name: 'name' },
+    source,
+    given,
+  );
+  const accounts = new Map<number, Account>();
+
+  rows.id.forEach((id, i) =>
+    accounts.set(id, { id, name: rows.name[i], follows: [], renames: [], changed: false }),
+  );
+  await addFollows(sql, accounts, given);
+  await addRenames(sql, accounts, given);
+  return [...accounts.values()];
+}
+
+async function selectIds(sql: Sql, column: string, source: string, values?: SqlValue[]): Promise<number[]> {
+  const given = values && [JSON.stringify(values)];
+  return (await selectColumns<{ ids: number[] }>(sql, { ids: column }, source, given)).ids;
+}
+
+/** The accounts that share a name or a second with the delta, and those with a carried follow. */
+async function findTouched(sql: Sql, delta: Delta, pace: Pace): Promise<Set<number>> {
+  const ids = new Set(
+    await selectIds(sql, 'account_id', 'follows WHERE last_seen IS NOT NULL AND ended_by IS NULL'),
+  );
+
+  async function collect(column: string, source: string, values: SqlValue[]): Promise<void> {
+    (await selectIds(sql, column, source, values)).forEach((id) => ids.add(id));
+    await pace.rest();
+  }
+
+  for (const list of LISTS) {
+    const { dropped, added } = delta[list];
+
+    for (const { names } of [dropped, added]) {
+      await inCalls(names.length, pace, async (from, to) => {
+        await collect('id', `accounts WHERE name ${GIVEN}`, names.slice(from, to));
+        await collect('account_id', `follows WHERE listed_as ${GIVEN}`, names.slice(from, to));
+      });
+    }
+
+    await inCalls(added.seconds.length, pace, async (from, to) => {
+      const seconds = added.seconds.slice(from, to);
+      await collect('account_id', `follows WHERE list = ${LIST_ID[list]} AND starts_at ${GIVEN}`, seconds);
+      await collect(
+        'account_id',
+        `follows WHERE since <> starts_at AND since ${GIVEN}`,
+        seconds.filter(Boolean),
+      );
+    });
+  }
+
+  return ids;
+}
+
+/**
+ * A ledger with all that a step needs for this delta, and no more. With `everyFollowed`, each account that
+ * the user follows is in it too, and will be written again.
+ */
+export async function loadLedger(
+  sql: Sql,
+  delta: Delta,
+  everyFollowed: boolean,
+  pace: Pace,
+): Promise<Ledger> {
+  const lastId = await lastIdIn(sql, 'accounts');
+  const ledger = new Ledger(lastId + 1);
+
+  if (lastId === 0) {
+    return ledger;
+  }
+
+  const followed = new Set(
+    everyFollowed ? await selectIds(sql, 'id', 'accounts WHERE following_since IS NOT NULL') : [],
+  );
+  const ids = [...new Set([...followed, ...(await findTouched(sql, delta, pace.share(0, 0.3)))])];
+
+  await inCalls(ids.length, pace.share(0.3, 1), async (from, to) => {
+    for (const account of await readAccounts(sql, ids.slice(from, to))) {
+      ledger.load(account);
+
+      if (followed.has(account.id)) {
+        ledger.touch(account);
+      }
+    }
+  });
+
+  return ledger;
+}

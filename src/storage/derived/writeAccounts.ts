@@ -1,0 +1,111 @@
+import type { Ledger } from '../../history/ledger';
+import { standingRule } from '../../history/relation';
+import type { Account, JudgedSnapshot } from '../../history/types';
+import { inBatches, type Pace } from '../../utils/pace';
+import { GIVEN, insertRows, lastIdIn } from '../bulk';
+import type { Sql } from '../database';
+import {
+  accountRow,
+  COLUMNS,
+  eventRows,
+  followRow,
+  PLAIN_COLUMNS,
+  plainRow,
+  renameRows,
+  type Row,
+} from './rows';
+
+const TABLES = ['accounts', 'renames', 'follows', 'events'] as const;
+
+/** Rewriting stored accounts touches scattered pages, and takes far longer than adding to empty tables. */
+const REWRITES_PER_CALL = 500;
+
+/** Removes all that is stored of the accounts, but for their settled follows. */
+async function removeStored(sql: Sql, accounts: Account[], { settled }: Ledger): Promise<void> {
+  const wholeIds: number[] = [];
+  const followKeys: number[][] = [];
+
+  for (const { id, follows } of accounts) {
+    if (follows.some((follow) => settled.has(follow))) {
+      follows.forEach((follow, seq) => settled.has(follow) || followKeys.push([id, seq]));
+    } else {
+      wholeIds.push(id);
+    }
+  }
+
+  const ids = [JSON.stringify(accounts.map(({ id }) => id))];
+  await sql.run(`DELETE FROM accounts WHERE id ${GIVEN}`, ids);
+  await sql.run(`DELETE FROM renames WHERE account_id ${GIVEN}`, ids);
+
+  for (const table of ['follows', 'events']) {
+    await sql.run(`DELETE FROM ${table} WHERE account_id ${GIVEN}`, [JSON.stringify(wholeIds)]);
+
+    if (followKeys.length > 0) {
+      // The columns' affinity lets SQLite look the pairs up in the key.
+      const keys = 'SELECT CAST(value->>0 AS INTEGER), CAST(value->>1 AS INTEGER) FROM json_each(?)';
+      await sql.run(`DELETE FROM ${table} WHERE (account_id, seq) IN (${keys})`, [
+        JSON.stringify(followKeys),
+      ]);
+    }
+  }
+}
+
+/** Writes the accounts that changed. `snapshots` are all the stored ones, judged. */
+export async function saveLedger(
+  sql: Sql,
+  ledger: Ledger,
+  snapshots: JudgedSnapshot[],
+  pace: Pace,
+): Promise<void> {
+  const { changed, settled } = ledger;
+  const isRewrite = (await lastIdIn(sql, 'accounts')) > 0;
+  const standingOf = standingRule(snapshots);
+
+  function addRows(account: Account, rows: Record<(typeof TABLES)[number], Row[]>): void {
+    rows.accounts.push(accountRow(account, standingOf(account)));
+    rows.renames.push(...renameRows(account));
+
+    account.follows.forEach((follow, seq) => {
+      if (!settled.has(follow)) {
+        rows.follows.push(followRow(follow, seq, snapshots));
+        rows.events.push(...eventRows(follow, seq, snapshots));
+      }
+    });
+  }
+
+  async function write(from: number, to: number): Promise<void> {
+    const rows = { accounts: [], renames: [], follows: [], events: [] };
+    const plainRows: Row[] = [];
+    const firstExportAt = snapshots[0].exportedAt;
+
+    if (isRewrite) {
+      await removeStored(sql, changed.slice(from, to), ledger);
+    }
+
+    for (let i = from; i < to; i++) {
+      const plain = plainRow(changed[i], firstExportAt);
+
+      if (plain) {
+        plainRows.push(plain);
+      } else if (changed[i].follows.length > 0) {
+        addRows(changed[i], rows);
+      }
+    }
+
+    await insertRows(sql, 'accounts', PLAIN_COLUMNS.accounts, plainRows);
+    await insertRows(sql, 'follows', PLAIN_COLUMNS.follows, plainRows);
+
+    for (const table of TABLES) {
+      await insertRows(sql, table, COLUMNS[table], rows[table]);
+    }
+  }
+
+  await inBatches(changed.length, pace, write, isRewrite ? REWRITES_PER_CALL : undefined);
+}
+
+export async function clearDerived(sql: Sql, pace: Pace): Promise<void> {
+  for (const table of TABLES) {
+    await pace.pause();
+    await sql.exec(`DELETE FROM ${table}`);
+  }
+}
