@@ -5,13 +5,13 @@ import { join } from 'node:path';
 import { connect } from '../../scripts/node/platform';
 import { defaultSettings } from '../../src/settings/settings';
 import { openHistory } from '../../src/importing/openHistory';
-import { correctSnapshot, deleteSnapshot } from '../../src/importing/save';
+import { deleteSnapshot } from '../../src/importing/delete';
 import { NewerDatabase } from '../../src/storage/migrations/migrate';
 import { readSnapshots } from '../../src/storage/record/snapshots';
 import { eraseAll } from '../../src/storage/erase';
 import { Cancelled, createPace } from '../../src/utils/pace';
 import { at, crowd, FOUR, on, ONE, T } from '../support/exports';
-import { databaseOf, forceAdd, NOW, tempPath } from '../support/history';
+import { correct, databaseOf, forceAdd, tempPath } from '../support/history';
 import { intercepted } from '../support/intercepted';
 import { backUp, everything, fill, restore } from '../support/stored';
 
@@ -24,8 +24,7 @@ const JOBS = {
   save: (db, pace?) => forceAdd(db, NEWEST, false, pace),
   'save of an older export': (db, pace?) => forceAdd(db, on('2026-03-08', MANY), false, pace),
   replay: (db, pace = createPace()) => deleteSnapshot(db, 2, pace),
-  correction: (db, pace = createPace()) =>
-    correctSnapshot(db, 1, { exportedAt: at(FOUR), allTime: true }, NOW, pace),
+  correction: (db, pace = createPace()) => correct(db, 1, { exportedAt: at(FOUR), answer: 'allTime' }, pace),
   restore: (db) => restore(db, backup),
 };
 

@@ -1,6 +1,12 @@
 // Invented exports, as real ZIPs.
 import { zipBytes, encodeFile } from '../../scripts/node/zipWriter';
-import { exportFiles, exportName, fileInMemory, LIST_FOLDER } from '../../src/sample/inventedExport';
+import {
+  exportFiles,
+  exportName,
+  fileInMemory,
+  followerEntries,
+  LIST_FOLDER,
+} from '../../src/sample/inventedExport';
 import { DAY, HOUR } from '../../src/utils/time';
 
 export const PART_1 = `${LIST_FOLDER}followers_1.json`;
@@ -39,6 +45,16 @@ export const STEADY = crowd('steady', 30);
 /** An export with these follows beside thirty mutuals who never change. */
 export const on = (day, followers = {}, following = {}) =>
   exported(day, { ...STEADY, ...followers }, { ...STEADY, ...following });
+
+const sideList = (wrapper, times) => ({ [wrapper]: followerEntries(times) });
+
+/** The user's own lists of unfollows and blocks, to go beside `files`. Each takes times by name. */
+export const unfollows = (times) => ({
+  [`${LIST_FOLDER}recently_unfollowed_profiles.json`]: sideList('relationships_unfollowed_users', times),
+});
+export const blocks = (times) => ({
+  [`${LIST_FOLDER}blocked_profiles.json`]: sideList('relationships_blocked_users', times),
+});
 
 /** 3 followers and 5 followed, of whom 2 are mutual. */
 export const SMALL = {
