@@ -1,7 +1,9 @@
 // Writes listings in the layout of a real export.
+import { zipSync } from 'fflate';
+
 import { FULL_PART } from '../exports/limits';
 import type { PickedFile } from '../exports/types';
-import type { Listing } from './simulation';
+import type { Listing, SideListing } from './person';
 
 export const LIST_FOLDER = 'connections/followers_and_following/';
 
@@ -17,8 +19,22 @@ export function followerEntries(follows: Record<string, number>): object[] {
   }));
 }
 
+/** The shape that the side lists have had since May 2026. */
+export function labelledEntries(follows: Record<string, number>): object[] {
+  return newestFirst(follows).map(([name, timestamp]) => ({
+    timestamp,
+    media: [],
+    label_values: [
+      { label: 'URL', value: '' },
+      { label: 'Name', value: 'Some Body' },
+      { label: 'Username', value: name },
+    ],
+  }));
+}
+
 /** The list files' contents, by path. */
-export function exportFiles({ followers, following }: Listing): Record<string, unknown> {
+export function exportFiles(listing: Listing & Partial<SideListing>): Record<string, unknown> {
+  const { followers, following, unfollowed, blocked } = listing;
   const files: Record<string, unknown> = {};
   const entries = followerEntries(followers);
 
@@ -32,6 +48,15 @@ export function exportFiles({ followers, following }: Listing): Record<string, u
       string_list_data: [{ href: `https://www.instagram.com/_u/${title}`, timestamp }],
     })),
   };
+
+  if (unfollowed) {
+    files[`${LIST_FOLDER}recently_unfollowed_profiles.json`] = labelledEntries(unfollowed);
+  }
+
+  if (blocked) {
+    files[`${LIST_FOLDER}blocked_profiles.json`] = labelledEntries(blocked);
+  }
+
   return files;
 }
 
@@ -43,4 +68,12 @@ export function fileInMemory(name: string, bytes: Uint8Array): PickedFile {
   const read = async (offset: number, length: number): Promise<Uint8Array> =>
     bytes.subarray(offset, offset + length);
   return { name, open: async () => ({ size: bytes.length, read, close: () => undefined }) };
+}
+
+/** Its entries carry no time, so it is dated at noon UTC on the day of `time`, in any time zone. */
+export function exportZip(files: Record<string, unknown>, time: number): PickedFile {
+  const encoder = new TextEncoder();
+  const encoded = Object.entries(files).map(([path, json]) => [path, encoder.encode(JSON.stringify(json))]);
+  const bytes = zipSync(Object.fromEntries(encoded), { level: 0, mtime: new Date(1980, 0, 2) });
+  return fileInMemory(exportName(time), bytes);
 }

@@ -1,155 +1,181 @@
 // An invented account whose true history is known. It supplies the sample data, and tests the history.
-import { LISTS, perList, type ListName, type PerList } from '../exports/types';
 import { seededRandom, type Random } from '../utils/random';
 import { DAY } from '../utils/time';
+import { nameInventor } from './inventedNames';
+import { listingOf, type DateRange, type Listing, type Person, type SideListing } from './person';
 
-export type Person = {
-  /** Oldest first. No name is ever used by two people. */
-  names: string[];
-  since: PerList<number | null>;
-  /** Deactivated, and so in no export. */
-  away: boolean;
-};
+export type { Listing } from './person';
 
-/** Chances are in thousandths, for each person and week, but `sharedSecond` for each follow. */
-type Chances = Record<'leave' | 'join' | 'rename' | 'deactivate' | 'followAgain' | 'sharedSecond', number>;
+/** In thousandths, for each person and week. The last two are for each new follower. */
+export type Chances = Record<
+  | 'leave'
+  | 'join'
+  | 'followAgain'
+  | 'rename'
+  | 'deactivate'
+  | 'delete'
+  | 'ownFollow'
+  | 'ownUnfollow'
+  | 'ownBlock'
+  | 'followBack'
+  | 'sharedSecond',
+  number
+>;
 
-type SimulationOptions = {
-  seed: number;
-  people: number;
-  start: number;
-  years: number;
+/** The account as it is at the start. */
+export type Profile = {
+  followers: number;
+  /** Accounts that the user follows, and that never followed the user. */
+  stars: number;
+  ageDays: number;
+  /** The first and the last days of its life in which it gained no follower. */
+  silentDays?: { first?: number; last?: number };
   chances: Chances;
 };
 
-/** Names with their seconds, as an export would list them. */
-export type Listing = PerList<Record<string, number>>;
+/** A third of the names that vanish are renames, and about 2.6% of followers share their second. */
+export const USUAL_CHANCES: Chances = {
+  leave: 3,
+  join: 6,
+  followAgain: 4,
+  rename: 2,
+  deactivate: 1,
+  delete: 0.1,
+  ownFollow: 2,
+  ownUnfollow: 1.5,
+  ownBlock: 0.1,
+  followBack: 500,
+  sharedSecond: 13,
+};
 
-const WORDS =
-  'amber birch cedar dune ember fern glade hazel iris juniper kelp lark moss nectar opal pine quill reed sage tide'.split(
-    ' ',
-  );
-const THINGS =
-  'otter heron studio bakes travels films garden runs sketch notes fox cycles pottery lens radio'.split(' ');
+const WEEK = 7 * DAY;
+const RETURN_CHANCE = 250;
+/** Those who have just been followed back leave far more often. */
+const QUITTING = { within: 3 * WEEK, factor: 12 };
 
 export class Simulation {
   readonly people: Person[] = [];
   now: number;
   private readonly random: Random;
   private readonly chances: Chances;
-  private readonly usedNames = new Set<string>();
-  private readonly usedSeconds = new Set<number>();
+  private readonly inventName: () => string;
 
-  constructor({ seed, people, start, years, chances }: SimulationOptions) {
+  constructor(profile: Profile, seed: number, start: number) {
+    const { followers, stars, ageDays, silentDays: { first = 0, last = 0 } = {} } = profile;
+    const born = start - ageDays * DAY;
     this.random = seededRandom(seed);
-    this.chances = chances;
+    this.inventName = nameInventor(this.random);
+    this.chances = profile.chances;
     this.now = start;
-    const span = years * 365 * DAY;
 
-    for (let i = 0; i < people; i++) {
-      this.join(start - Math.min(1 + this.random(span), 1 + this.random(2 * span)));
+    while (this.people.length < followers) {
+      this.addFollowers(this.between(born + first * DAY, start - last * DAY));
+    }
+
+    for (let i = 0; i < stars; i++) {
+      this.add({ followers: null, following: this.between(born, start) });
+    }
+
+    for (const person of this.people) {
+      person.state = this.happens(4 * this.chances.deactivate) ? 'away' : 'active';
     }
   }
 
-  /** Lets a week pass. */
-  advance(): void {
-    const { leave, join, rename, deactivate, followAgain } = this.chances;
-    const thisWeek = (): number => this.now + 1 + this.random(7 * DAY - 1);
+  advance(weeks: number = 1): void {
+    for (let week = 0; week < weeks; week++) {
+      this.now += WEEK;
 
-    for (const person of [...this.people]) {
-      if (person.away) {
-        person.away = !this.happens(400);
-        continue;
-      }
-
-      const { followers, following } = person.since;
-      // Those who have just been followed back leave far more often.
-      const justFollowedBack = following !== null && this.now - following < 21 * DAY;
-
-      if (followers !== null && this.happens(justFollowedBack ? 12 * leave : leave)) {
-        person.since.followers = null;
-      } else if (followers === null && this.happens(followAgain)) {
-        person.since.followers = this.freeSecond(thisWeek());
-      }
-
-      if (following !== null && this.happens(leave / 3)) {
-        person.since.following = null;
-      }
-
-      if (this.happens(rename)) {
-        person.names.push(this.freeName());
-      }
-
-      person.away = this.happens(deactivate);
-
-      if (followers !== null && this.happens(join)) {
-        this.join(thisWeek(), this.now + 7 * DAY);
-      }
-    }
-
-    this.now += 7 * DAY;
-  }
-
-  /** With `rangeDays`, the followers are cut as Instagram's date range cuts them. */
-  listing(rangeDays: number = Infinity): Listing {
-    const listing: Listing = perList(() => ({}));
-
-    for (const { names, since, away } of this.people) {
-      for (const list of away ? [] : LISTS) {
-        const second = since[list];
-        const inRange = list === 'following' || this.now - (second ?? 0) <= rangeDays * DAY;
-
-        if (second !== null && inRange) {
-          listing[list][names[names.length - 1]] = second;
+      for (const person of [...this.people]) {
+        if (person.state === 'active') {
+          this.letThemAct(person);
+          this.letUserAct(person);
+          this.changeAccount(person);
+        } else if (person.state === 'away' && this.happens(RETURN_CHANCE)) {
+          person.state = 'active';
         }
       }
     }
+  }
 
-    return listing;
+  listing(range?: DateRange): Listing & SideListing {
+    return listingOf(this.people, this.now, range);
+  }
+
+  private letThemAct({ since, ownActions }: Person): void {
+    const { leave, join, followAgain } = this.chances;
+
+    if (since.followers === null) {
+      since.followers = !ownActions.blocked && this.happens(followAgain) ? this.thisWeek() : null;
+      return;
+    }
+
+    const justFollowedBack = since.following !== null && this.now - since.following < QUITTING.within;
+
+    if (this.happens(justFollowedBack ? QUITTING.factor * leave : leave)) {
+      since.followers = null;
+    }
+
+    if (this.happens(join)) {
+      this.addFollowers(this.thisWeek());
+    }
+  }
+
+  private letUserAct(person: Person): void {
+    const { ownFollow, ownUnfollow, ownBlock } = this.chances;
+    const { since, ownActions } = person;
+
+    if (ownActions.blocked) {
+      return;
+    }
+
+    if (this.happens(ownBlock)) {
+      person.since = { followers: null, following: null };
+      ownActions.blocked = this.thisWeek();
+    } else if (since.following === null) {
+      since.following = this.happens(ownFollow) ? this.thisWeek() : null;
+    } else if (this.happens(ownUnfollow)) {
+      since.following = null;
+      ownActions.unfollowed = this.thisWeek();
+    }
+  }
+
+  private changeAccount(person: Person): void {
+    if (this.happens(this.chances.rename)) {
+      person.names.push(this.inventName());
+    }
+
+    if (this.happens(this.chances.deactivate)) {
+      person.state = 'away';
+    } else if (this.happens(this.chances.delete)) {
+      person.state = 'deleted';
+      person.since.followers = null;
+    }
+  }
+
+  /** Approving several requests at once gives them one second. */
+  private addFollowers(second: number): void {
+    do {
+      const followedBackAt = this.between(second, Math.min(this.now, second + DAY));
+      this.add({
+        followers: second,
+        following: this.happens(this.chances.followBack) ? followedBackAt : null,
+      });
+    } while (this.happens(this.chances.sharedSecond));
+  }
+
+  private add(since: Person['since']): void {
+    this.people.push({ names: [this.inventName()], since, state: 'active', ownActions: {} });
   }
 
   private happens(thousandths: number): boolean {
     return this.random(1_000_000) < thousandths * 1000;
   }
 
-  private freeName(): string {
-    const pick = (from: string[] | string): string => from[this.random(from.length)];
-    let name = `${pick(WORDS)}${pick('._')}${pick(THINGS)}`;
-
-    while (this.usedNames.has(name)) {
-      name += this.random(10);
-    }
-
-    this.usedNames.add(name);
-    return name;
+  private between(after: number, by: number): number {
+    return by - this.random(by - after);
   }
 
-  private freeSecond(wanted: number): number {
-    let second = wanted;
-
-    while (this.usedSeconds.has(second)) {
-      second--;
-    }
-
-    this.usedSeconds.add(second);
-    return second;
-  }
-
-  private join(wanted: number, until: number = this.now): void {
-    const at = this.freeSecond(wanted);
-    const kind = this.random(10);
-    const lists: ListName[] = kind < 5 ? ['followers', 'following'] : [kind < 9 ? 'followers' : 'following'];
-    const followedBackAt = this.freeSecond(Math.min(until, at + 60 + this.random(DAY)));
-    // Approving several requests at once gives them one second.
-    do {
-      const since = perList((list) =>
-        lists.includes(list) ? (list === 'followers' ? at : followedBackAt) : null,
-      );
-      this.people.push({ names: [this.freeName()], since, away: false });
-
-      if (this.happens(500)) {
-        lists.length = 1;
-      }
-    } while (this.happens(this.chances.sharedSecond));
+  private thisWeek(): number {
+    return this.between(this.now - WEEK, this.now);
   }
 }
