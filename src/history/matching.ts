@@ -2,7 +2,7 @@
 // same second are ever compared, and names are never compared for likeness.
 import { perList, type PerList } from '../exports/types';
 import { forEachPaced, type Pace } from '../utils/pace';
-import { isDeleted, isListed, latestIn, listedIn, otherList } from './account';
+import { isDeleted, isListed, latestIn, listedIn, otherList, stands } from './account';
 import {
   candidates,
   claim,
@@ -97,7 +97,10 @@ function otherListKnows(
   return knowsAccount || added[other].has(name) || ledger.listed(other, name) !== undefined;
 }
 
-/** Settles a shared second by what is left, where the other list has nothing against it. */
+/**
+ * Settles a shared second by what is left, where the other list has nothing against it. A follow that ended
+ * earlier is not settled so: the name may as well be that of one who was away in every export until now.
+ */
 function claimByElimination(matching: Matching, group: Group, added: PerList<Set<string>>): void {
   const wasAlone = lonePair(group);
 
@@ -107,7 +110,7 @@ function claimByElimination(matching: Matching, group: Group, added: PerList<Set
 
   const pair = wasAlone ?? lonePair(group, nameIsOpen);
 
-  if (pair && !otherListKnows(matching, added, pair.follow, pair.name)) {
+  if (pair && stands(pair.follow) && !otherListKnows(matching, added, pair.follow, pair.name)) {
     claim(matching, group, pair.follow, pair.name, true);
   }
 }
