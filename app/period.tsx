@@ -1,55 +1,97 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 
+import { AppText } from '../src/components/AppText';
 import { EmptyState } from '../src/components/EmptyState';
 import { AccountList } from '../src/components/lists/AccountList';
 import { PushedScreen } from '../src/components/PushedScreen';
 import { Segments } from '../src/components/Segments';
-import { PERIOD_UNITS, periodsBetween } from '../src/history/periods';
+import { PERIOD_UNITS, periodsBetween, type Period, type PeriodUnit } from '../src/history/periods';
 import { useQuery } from '../src/hooks/useQuery';
 import { useTexts } from '../src/hooks/useTexts';
 import { periodName } from '../src/i18n/periodNames';
-import { readTimeline } from '../src/storage/queries/timeSeries';
+import { dayRange, spanText } from '../src/i18n/phrases';
+import type { Sql } from '../src/storage/database';
+import type { Selection } from '../src/storage/queries/selections';
+import { readPeriod } from '../src/storage/queries/timeSeries';
 
-const SIDES = ['lostIn', 'gainedIn'] as const;
+const SIDES = ['left', 'gained', 'unclear'] as const;
+type Side = (typeof SIDES)[number];
 
-export default function PeriodScreen(): ReactNode {
+type PeriodPageProps = Period & { unit: PeriodUnit; side: Side };
+
+function PeriodPage({ unit, start, end, side }: PeriodPageProps): ReactNode {
   const texts = useTexts();
   const { t } = texts;
-  const params = useLocalSearchParams<{ unit: string; start: string; side: string }>();
-  const unit = PERIOD_UNITS.find((each) => each === params.unit);
-  const kind = SIDES.find((each) => each === params.side) ?? 'lostIn';
-  const start = Number(params.start);
-  const firstExportAt = useQuery(readTimeline)?.exports[0].at ?? 0;
+  const detail = useQuery(useCallback((sql: Sql) => readPeriod(sql, { start, end }), [start, end]));
+  const { lost = null, from = 0, to = 0, unclear = 0 } = detail ?? {};
+  const title = periodName(texts, unit, { start, end });
+
   const selection = useMemo(
-    () => unit && periodsBetween(unit, start, start).map((period) => ({ kind, ...period }))[0],
-    [unit, start, kind],
+    (): Selection => (side === 'gained' ? { kind: 'gainedIn', start, end } : { kind: side, from, to }),
+    [side, start, end, from, to],
   );
 
-  if (!unit || !selection) {
-    return <Redirect href="/" />;
+  if (!detail) {
+    return <PushedScreen title={title} />;
   }
 
+  function about(): string | null {
+    if (side === 'gained') {
+      return detail?.gainedAtLeast ? t('trend.gainedAtLeast') : null;
+    }
+
+    if (side === 'unclear') {
+      return t('about.unclear');
+    }
+
+    return (
+      lost &&
+      `${t('trend.leftIn', { span: spanText(texts, lost) })} ${lost.atLeast ? t('lists.mayLackSome') : ''}`
+    );
+  }
+
+  const header = (
+    <>
+      {unit === 'week' && (
+        <AppText color="mutedInk" centred>
+          {dayRange(texts, start, end - 1)}
+        </AppText>
+      )}
+      <Segments
+        values={SIDES.filter((each) => each !== 'unclear' || unclear > 0)}
+        current={side}
+        label={(each) => t(`parts.${each}`)}
+        onChange={(each) => router.setParams({ side: each })}
+      />
+      {about() && <AppText kind="note">{about()}</AppText>}
+    </>
+  );
+
   const empty =
-    kind === 'lostIn' && selection.end <= firstExportAt ? (
-      <EmptyState icon="help-outline" title={t('trend.beforeFirst')} body={t('trend.beforeFirstBody')} />
+    side === 'left' && !lost ? (
+      <EmptyState icon="help-outline" title={t('trend.notKnown')} body={t('trend.notKnownBody')} />
     ) : (
       <EmptyState icon="people-outline" title={t('lists.empty')} body={t('empty.other')} />
     );
+
   return (
-    <PushedScreen title={periodName(texts, unit, selection)} list>
+    <PushedScreen title={title} list>
       <AccountList
         selection={selection}
+        title={`${t(`parts.${side}`)}: ${title}`}
+        above={header}
         empty={empty}
-        above={
-          <Segments
-            values={SIDES}
-            current={kind}
-            label={(side) => t(side === 'lostIn' ? 'home.left' : 'home.gained')}
-            onChange={(side) => router.setParams({ side })}
-          />
-        }
       />
     </PushedScreen>
   );
+}
+
+export default function PeriodScreen(): ReactNode {
+  const params = useLocalSearchParams<{ unit: string; start: string; side: string }>();
+  const unit = PERIOD_UNITS.find((each) => each === params.unit);
+  const side = SIDES.find((each) => each === params.side) ?? 'left';
+  const period = unit && periodsBetween(unit, Number(params.start), Number(params.start)).at(0);
+
+  return unit && period ? <PeriodPage unit={unit} side={side} {...period} /> : <Redirect href="/" />;
 }

@@ -1,78 +1,86 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
+import { ChipRow } from '../../src/components/ChipRow';
 import { EmptyState } from '../../src/components/EmptyState';
 import { AccountList } from '../../src/components/lists/AccountList';
-import { FollowersIncomplete } from '../../src/components/lists/FollowersIncomplete';
-import { RoundButton } from '../../src/components/RoundButton';
-import { Segments } from '../../src/components/Segments';
+import { ListIncomplete } from '../../src/components/lists/ListIncomplete';
 import { TabScreen } from '../../src/components/TabScreen';
 import { useAppState } from '../../src/hooks/useAppState';
+import { useData } from '../../src/hooks/useData';
 import { useQuery } from '../../src/hooks/useQuery';
-import { useShareList } from '../../src/hooks/useShareList';
 import { useTexts } from '../../src/hooks/useTexts';
-import { LIST_TABS, uiChanged } from '../../src/state/slices';
+import { uiChanged } from '../../src/state/slices';
+import type { Sql } from '../../src/storage/database';
+import { LIST_TABS, readListCounts } from '../../src/storage/queries/overview';
 import type { Selection } from '../../src/storage/queries/selections';
-import { readLatestSnapshots } from '../../src/storage/record/snapshots';
 
 export default function ListsScreen(): ReactNode {
-  const { t } = useTexts();
+  const { t, format } = useTexts();
   const dispatch = useDispatch();
+  const { isSample } = useData();
   const kind = useAppState((state) => state.ui.listTab);
+  const visit = useAppState((state) => state.ui.visits.lists);
   const windowDays = useAppState((state) => state.settings.fuWindowDays);
-  const [latest, previous] = useQuery(readLatestSnapshots) ?? [];
+
+  const counts = useQuery(useCallback((sql: Sql) => readListCounts(sql, windowDays), [windowDays]));
   const selection = useMemo((): Selection => ({ kind, windowDays }), [kind, windowDays]);
-  const share = useShareList(selection, t(`titles.${kind}`));
+  const isKnown = counts?.[kind] !== null;
 
   function explainEmpty(): ReactNode {
-    if (kind === 'notFollowingBack' && latest?.complete === false) {
-      return <FollowersIncomplete />;
+    if (isKnown || kind === 'ignored') {
+      return <EmptyState icon="people-outline" title={t('lists.empty')} body={t(`empty.${kind}`)} />;
     }
 
-    if ((kind === 'youStillFollow' || kind === 'followUnfollow') && !previous) {
-      return (
-        <EmptyState
-          icon="hourglass-outline"
-          title={t('secondExport.title')}
-          body={t(`secondExport.${kind}`)}
-        />
-      );
+    if (kind === 'notFollowingBack') {
+      return <ListIncomplete list="followers" />;
     }
 
-    return <EmptyState icon="people-outline" title={t('lists.empty')} body={t(`empty.${kind}`)} />;
+    return (
+      <EmptyState icon="hourglass-outline" title={t('secondExport.title')} body={t(`secondExport.${kind}`)} />
+    );
   }
 
-  const actions = (
+  const choices = LIST_TABS.map((value) => {
+    const count = counts?.[value] ?? null;
+    return { value, label: t(`titles.${value}`), count: count === null ? undefined : format.number(count) };
+  });
+
+  const header = (
     <>
-      {kind === 'notFollowingBack' && latest?.complete && (
-        <Button
-          label={t('cleanup.title')}
-          icon="person-remove-outline"
-          look="link"
-          onPress={() => router.navigate('/cleanup')}
-        />
-      )}
-      <RoundButton icon="share-outline" label={t('share.title')} onPress={share} />
+      <ChipRow
+        scrolls
+        choices={choices}
+        current={kind}
+        onChange={(listTab) => dispatch(uiChanged({ listTab }))}
+      />
+      <AppText kind="note">{t(`about.${kind}`, { days: t('settings.days', { count: windowDays }) })}</AppText>
     </>
   );
+
+  const cleanupButton = kind === 'notFollowingBack' && counts && isKnown && (
+    <Button
+      label={t('cleanup.title')}
+      icon="person-remove-outline"
+      look="link"
+      onPress={() => router.navigate('/cleanup')}
+    />
+  );
+
   return (
-    <TabScreen title={t('tabs.lists')} actions={actions} list>
+    <TabScreen title={t('tabs.lists')} actions={cleanupButton} list>
+      {/* A new key clears the search. */}
       <AccountList
+        key={`${visit} ${isSample}`}
         swipeable
         selection={selection}
+        title={t(`titles.${kind}`)}
         hint={t(kind === 'ignored' ? 'lists.swipeToRestore' : 'lists.swipeToIgnore')}
+        above={header}
         empty={explainEmpty()}
-        above={
-          <Segments
-            twoColumns
-            values={LIST_TABS}
-            current={kind}
-            label={(each) => t(`titles.${each}`)}
-            onChange={(listTab) => dispatch(uiChanged({ listTab }))}
-          />
-        }
       />
     </TabScreen>
   );

@@ -8,8 +8,9 @@ import { AppText } from '../../src/components/AppText';
 import { Callout } from '../../src/components/Callout';
 import { Segments } from '../../src/components/Segments';
 import { TabScreen } from '../../src/components/TabScreen';
-import { TrendBars } from '../../src/components/TrendBars';
+import { TrendBars } from '../../src/components/trend/TrendBars';
 import { PERIOD_UNITS } from '../../src/history/periods';
+import type { TrendRow } from '../../src/history/trend';
 import { useAppState } from '../../src/hooks/useAppState';
 import { useQuery } from '../../src/hooks/useQuery';
 import { useTexts } from '../../src/hooks/useTexts';
@@ -30,7 +31,11 @@ export default function TrendScreen(): ReactNode {
     useCallback(async (sql: Sql) => ({ unit: chosen, rows: await readTrend(sql, chosen) }), [chosen]),
   );
   const { unit = chosen, rows = [] } = trend ?? {};
-  const longest = rows.reduce((most, row) => Math.max(most, row.lost ?? 0, row.gained), 1);
+  const longest = rows.reduce((most, row) => Math.max(most, row.lost?.count ?? 0, row.gained), 1);
+
+  function openPeriod({ start, lost }: TrendRow): void {
+    router.navigate({ pathname: '/period', params: { unit, start, side: lost?.count ? 'left' : 'gained' } });
+  }
 
   const header = (
     <View style={[shared.stack, styles.header]}>
@@ -61,10 +66,7 @@ export default function TrendScreen(): ReactNode {
             title={periodName(texts, unit, item)}
             note={unit === 'week' ? `${format.day(item.start)} – ${format.day(item.end - 1)}` : undefined}
             longest={longest}
-            onPress={() => {
-              const side = item.lost ? 'lostIn' : 'gainedIn';
-              router.navigate({ pathname: '/period', params: { unit, start: item.start, side } });
-            }}
+            onPress={() => openPeriod(item)}
           />
         )}
       />

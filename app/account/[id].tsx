@@ -26,7 +26,7 @@ export default function AccountScreen(): ReactNode {
   const id = Number(useLocalSearchParams<{ id: string }>().id) || 0;
   const windowDays = useAppState((state) => state.settings.fuWindowDays);
   const account = useQuery(useCallback((sql: Sql) => readAccount(sql, id, windowDays), [id, windowDays]));
-  const [latest, previous] = useQuery(readLatestSnapshots) ?? [];
+  const onlyOneExport = useQuery(readLatestSnapshots)?.length === 1;
   const { openProfile } = useOutsideLinks();
   const { shown } = useData();
   const run = useAction();
@@ -36,10 +36,10 @@ export default function AccountScreen(): ReactNode {
       {account === null && (
         <EmptyState icon="person-outline" title={t('lists.empty')} body={t('account.gone')} />
       )}
-      {account && latest && (
+      {account && (
         <>
           <AccountHeading name={account.name}>
-            <AccountFlags account={account} followersComplete={latest.complete} />
+            <AccountFlags account={account} />
           </AccountHeading>
           {!account.deleted && (
             <Button
@@ -55,8 +55,8 @@ export default function AccountScreen(): ReactNode {
             value={account.ignored}
             onChange={(ignored) => run(() => setIgnored(shown, id, ignored))}
           />
-          <AccountTimeline account={account} />
-          {!previous && <Callout body={t('secondExport.account')} />}
+          <AccountTimeline moments={account.timeline} />
+          {onlyOneExport && <Callout body={t('secondExport.account')} />}
         </>
       )}
     </PushedScreen>

@@ -8,30 +8,34 @@ import { ExportDateField } from '../../src/components/import/ExportDateField';
 import { ExportSummary } from '../../src/components/import/ExportSummary';
 import { ExportWarnings } from '../../src/components/import/ExportWarnings';
 import { MenuRow } from '../../src/components/MenuRow';
-import { PushedScreen } from '../../src/components/PushedScreen';
 import { ProgressPanel } from '../../src/components/ProgressPanel';
+import { PushedScreen } from '../../src/components/PushedScreen';
 import { useAction } from '../../src/hooks/useAction';
 import { useData } from '../../src/hooks/useData';
 import { useJob } from '../../src/hooks/useJob';
+import type { Edits } from '../../src/hooks/usePickReview';
 import { usePrompts } from '../../src/hooks/usePrompts';
 import { useQuery } from '../../src/hooks/useQuery';
 import { useTexts } from '../../src/hooks/useTexts';
+import { correctSnapshot, reviewCorrection } from '../../src/importing/correct';
+import { deleteSnapshot } from '../../src/importing/delete';
 import { goBack, goHome } from '../../src/navigation/routes';
-import { correctSnapshot, deleteSnapshot, type Choices } from '../../src/importing/save';
 import { readSnapshots } from '../../src/storage/record/snapshots';
 import type { Pace } from '../../src/utils/pace';
 import { nowInSeconds } from '../../src/utils/time';
 
 export default function SnapshotScreen(): ReactNode {
   const { t, format } = useTexts();
-  const id = Number(useLocalSearchParams<{ id: string }>().id);
-  const snapshots = useQuery(readSnapshots) ?? [];
-  const snapshot = snapshots.find((each) => each.id === id);
-  const [edits, setEdits] = useState<Partial<Choices>>({});
   const { shown } = useData();
   const { confirm } = usePrompts();
   const run = useAction();
   const job = useJob();
+  const [now] = useState(nowInSeconds);
+  const [edits, setEdits] = useState<Edits>({});
+
+  const id = Number(useLocalSearchParams<{ id: string }>().id);
+  const snapshots = useQuery(readSnapshots) ?? [];
+  const snapshot = snapshots.find((each) => each.id === id);
 
   if (!snapshot || job.progress !== null) {
     return (
@@ -43,52 +47,50 @@ export default function SnapshotScreen(): ReactNode {
     );
   }
 
-  const choices = { exportedAt: snapshot.exportedAt, allTime: snapshot.allTime, ...edits };
-  const edited = choices.exportedAt !== snapshot.exportedAt || choices.allTime !== snapshot.allTime;
+  const correction = reviewCorrection(snapshots, snapshot, edits, now);
+  const { judged, order, position } = correction;
+  const isEdited =
+    edits.exportedAt !== undefined || judged.answer !== snapshot.answer || position !== snapshot.position;
+  const orderIsOpen = order.places.length > 0 && order.position === null;
 
-  function afterAsking(
-    action: 'save' | 'delete',
-    work: (pace: Pace) => Promise<void>,
-    leave: () => void,
-  ): Promise<void> {
-    return run(async () => {
+  function edit(more: Edits): void {
+    setEdits((before) => ({ ...before, ...more }));
+  }
+
+  function runConfirmed(action: 'save' | 'delete', work: (pace: Pace) => Promise<void>): void {
+    void run(async () => {
       const option = { label: t(`common.${action}`), danger: action === 'delete' };
 
-      if (!(await confirm(t(`history.${action}Question`), t(`history.${action}Body`), option))) {
-        return;
+      if (await confirm(t(`history.${action}Question`), t(`history.${action}Body`), option)) {
+        await job.start(work);
       }
-
-      await job.start((pace) => work(pace).then(leave));
     });
   }
 
-  const save = (): Promise<void> =>
-    afterAsking('save', (pace) => correctSnapshot(shown, id, choices, nowInSeconds(), pace), goBack);
-  const remove = (): Promise<void> =>
-    afterAsking(
-      'delete',
-      (pace) => deleteSnapshot(shown, id, pace),
-      snapshots.length === 1 ? goHome : goBack,
+  function save(): void {
+    runConfirmed('save', (pace) => correctSnapshot(shown, id, edits, now, pace).then(goBack));
+  }
+
+  function remove(): void {
+    runConfirmed('delete', (pace) =>
+      deleteSnapshot(shown, id, pace).then(snapshots.length === 1 ? goHome : goBack),
     );
+  }
 
   return (
     <PushedScreen
       title={t('history.entry')}
-      footer={edited && <Button label={t('common.save')} onPress={save} />}
+      footer={
+        isEdited && (
+          <Button label={t('common.save')} disabled={orderIsOpen || edits.dateIsInvalid} onPress={save} />
+        )
+      }
     >
-      <ExportWarnings
-        judged={snapshot}
-        allTime={choices.allTime}
-        onAllTime={(allTime) => setEdits({ ...edits, allTime })}
-      />
+      <ExportWarnings decision={correction} isLatest={position === snapshots.length} onEdit={edit} />
       <View>
         <ExportSummary facts={snapshot} />
         <FactRow label={t('history.imported')}>{format.date(snapshot.importedAt)}</FactRow>
-        <ExportDateField
-          facts={snapshot}
-          value={choices.exportedAt}
-          onChange={(exportedAt) => setEdits({ ...edits, exportedAt })}
-        />
+        <ExportDateField facts={snapshot} value={judged.exportedAt} onEdit={edit} />
         <MenuRow danger icon="trash-outline" label={t('history.delete')} onPress={remove} />
       </View>
     </PushedScreen>

@@ -30,7 +30,7 @@ export async function readCleanup(sql: Sql, skipped: number): Promise<Cleanup> {
   const head = await listAccounts(sql, QUEUE, { limit: skipped + 1 });
 
   return {
-    open: latest?.complete ?? true,
+    open: latest?.complete.followers ?? true,
     next: head.at(skipped),
     skipped,
     waiting: await countAccounts(sql, QUEUE),

@@ -1,15 +1,40 @@
 import dayjs from 'dayjs';
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { useState, type ChangeEvent, type CSSProperties, type FocusEvent, type ReactNode } from 'react';
 
 import { palette } from '../theme/palette';
 import { TAP_TARGET } from '../theme/shared';
 import { typeStyles } from '../theme/type';
 import type { MomentFieldProps } from './momentFieldProps';
 
-export function MomentField({ mode, label, value, earliest, latest, onChange }: MomentFieldProps): ReactNode {
+export function MomentField({
+  mode,
+  label,
+  value,
+  earliest,
+  latest,
+  onChange,
+  onInvalid,
+}: MomentFieldProps): ReactNode {
   // While it is typed, a date passes through values that are empty or out of range.
   const [draft, setDraft] = useState<string | null>(null);
   const asText = (date: Date): string => dayjs(date).format(mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm');
+
+  function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
+    setDraft(target.value);
+
+    if (target.validity.valid) {
+      onChange(new Date(mode === 'date' ? `${target.value}T12:00` : `2000-01-01T${target.value}`));
+    } else {
+      onInvalid?.();
+    }
+  }
+
+  /** What has been reported as invalid stays in view beside its error. */
+  function handleBlur({ target }: FocusEvent<HTMLInputElement>): void {
+    if (target.validity.valid || !onInvalid) {
+      setDraft(null);
+    }
+  }
 
   return (
     <input
@@ -19,16 +44,8 @@ export function MomentField({ mode, label, value, earliest, latest, onChange }: 
       value={draft ?? asText(value)}
       min={earliest && asText(earliest)}
       max={latest && asText(latest)}
-      onChange={({ target }) => {
-        setDraft(target.value);
-
-        if (!target.validity.valid) {
-          return;
-        }
-
-        onChange(new Date(mode === 'date' ? `${target.value}T12:00` : `2000-01-01T${target.value}`));
-      }}
-      onBlur={() => setDraft(null)}
+      onChange={handleChange}
+      onBlur={handleBlur}
       style={style}
     />
   );

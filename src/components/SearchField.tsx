@@ -7,13 +7,13 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { TextField } from './TextField';
 
-type SearchFieldProps = { onSearch: (text: string) => void };
+type SearchFieldProps = { firstText: string; onSearch: (text: string) => void };
 
 const TYPING_PAUSE_MS = 200;
 
-export function SearchField({ onSearch }: SearchFieldProps): ReactNode {
+export function SearchField({ firstText, onSearch }: SearchFieldProps): ReactNode {
   const { t } = useTexts();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(firstText);
   const searchSoon = useMemo(() => debounce(onSearch, TYPING_PAUSE_MS), [onSearch]);
   useEffect(() => searchSoon.cancel, [searchSoon]);
 

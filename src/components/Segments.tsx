@@ -11,8 +11,6 @@ type SegmentsProps<T> = {
   current: T;
   label: (value: T) => string;
   onChange: (value: T) => void;
-  /** For long labels. */
-  twoColumns?: boolean;
 };
 
 export function Segments<T extends string>({
@@ -20,7 +18,6 @@ export function Segments<T extends string>({
   current,
   label,
   onChange,
-  twoColumns,
 }: SegmentsProps<T>): ReactNode {
   return (
     <View role="tablist" style={styles.track}>
@@ -30,12 +27,7 @@ export function Segments<T extends string>({
           role="tab"
           aria-selected={value === current}
           onPress={() => onChange(value)}
-          style={[
-            shared.centre,
-            styles.segment,
-            twoColumns && styles.half,
-            value === current && styles.current,
-          ]}
+          style={[shared.centre, styles.segment, value === current && styles.current]}
         >
           <AppText kind="chip" centred>
             {label(value)}
@@ -49,6 +41,5 @@ export function Segments<T extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 12, backgroundColor: palette.field },
   segment: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 4, borderRadius: 12 },
-  half: { width: '50%' },
   current: { backgroundColor: palette.accent },
 });

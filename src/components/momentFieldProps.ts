@@ -6,4 +6,6 @@ export type MomentFieldProps = {
   earliest?: Date;
   latest?: Date;
   onChange: (value: Date) => void;
+  /** What was typed is no value between the two limits. A phone's picker offers none such. */
+  onInvalid?: () => void;
 };

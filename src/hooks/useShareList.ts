@@ -1,6 +1,6 @@
 import { shareFile, shareText } from '../platform/shareSheet';
 import { toCsv, toText } from '../sharing/listFormats';
-import { listAccounts } from '../storage/queries/accounts';
+import { listAccounts, standsApart } from '../storage/queries/accounts';
 import type { Selection } from '../storage/queries/selections';
 import { useAction } from './useAction';
 import { useData } from './useData';
@@ -9,31 +9,30 @@ import { useTexts } from './useTexts';
 
 const FORMATS = ['text', 'csv'] as const;
 
-/** Asks for a format and shares the whole list. Accounts that are only "possibly" in it stay marked so. */
-export function useShareList(selection: Selection, title: string): () => void {
+/** Asks for a format and shares what the list shows. Accounts that stand apart keep their own heading. */
+export function useShareList(selection: Selection, title: string, search: string): () => void {
   const run = useAction();
   const { shown } = useData();
-  const { choose, tell } = usePrompts();
+  const { choose } = usePrompts();
   const { t } = useTexts();
 
   async function share(): Promise<void> {
-    const accounts = await shown.read((sql) => listAccounts(sql, selection));
-
-    if (accounts.length === 0) {
-      return tell(t('share.title'), t('share.empty'));
-    }
-
     const format = await choose(t('share.title'), FORMATS, (each) => t(`share.${each}`));
 
     if (!format) {
       return;
     }
 
+    const accounts = await shown.read((sql) => listAccounts(sql, selection, { search }));
     const sections = [
-      { title, accounts: accounts.filter(({ reason }) => reason !== 'possiblyLeftEarly') },
+      { title, accounts: accounts.filter(({ section }) => !standsApart(section)) },
       {
         title: t('flags.possiblyFollowUnfollow'),
-        accounts: accounts.filter(({ reason }) => reason === 'possiblyLeftEarly'),
+        accounts: accounts.filter(({ section }) => section === 'possibly'),
+      },
+      {
+        title: t('sections.notConfirmed.title'),
+        accounts: accounts.filter(({ section }) => section === 'notConfirmed'),
       },
     ];
     const name = selection.kind.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 
-import { CHANGE_KINDS } from '../storage/queries/overview';
+import type { ChangePart } from '../storage/queries/selections';
 
-export const FIGURE_KINDS = ['followers', 'following', 'mutual', ...CHANGE_KINDS] as const;
+/** The lists that the Accounts screen shows. `left` and `renamed` reach over all exports there. */
+export const ACCOUNT_LISTS = ['followers', 'following', 'mutual', 'everyone', 'left', 'renamed'] as const;
+export type AccountListKind = (typeof ACCOUNT_LISTS)[number];
 
 export function goHome(): void {
   router.dismissTo('/');
@@ -17,6 +19,10 @@ export function goBack(): void {
   }
 }
 
-export function openAccounts(selection: { kind: (typeof FIGURE_KINDS)[number]; position?: number }): void {
-  router.navigate({ pathname: '/accounts', params: selection });
+export function openAccounts(kind: AccountListKind, search?: string): void {
+  router.navigate({ pathname: '/accounts', params: { kind, search } });
+}
+
+export function openChange(snapshotId: number, part?: ChangePart): void {
+  router.navigate({ pathname: '/change/[id]', params: { id: snapshotId, part } });
 }

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { Settings } from '../settings/settings';
+import type { Reminder, Settings } from '../settings/settings';
 
 type Clock = { hour: number; minute: number };
 
@@ -12,6 +12,12 @@ export type Notice = { title: string; body: string; channelName: string };
 
 /** Every month has this day. */
 const LAST_SAFE_DAY = 28;
+
+const DUE_AFTER_DAYS: Record<Reminder, number> = { off: 7, daily: 1, weekly: 7, monthly: 30 };
+
+export function isExportDue(reminder: Reminder, ageDays: number): boolean {
+  return ageDays >= DUE_AFTER_DAYS[reminder];
+}
 
 /** A weekly or monthly reminder falls on the day on which it was chosen. */
 export function scheduleOf({ reminder, reminderTime, reminderChosenAt }: Settings): Schedule | null {

@@ -3,17 +3,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PeriodUnit } from '../history/periods';
 import { phoneLanguage } from '../i18n';
 import { defaultSettings, type Settings } from '../settings/settings';
-
-export const LIST_TABS = ['notFollowingBack', 'youStillFollow', 'followUnfollow', 'ignored'] as const;
-type ListTab = (typeof LIST_TABS)[number];
-
-export const CHART_RANGES = { month: 30, quarter: 91, year: 365, all: Infinity } as const;
-export type ChartRange = keyof typeof CHART_RANGES;
+import type { ListTab } from '../storage/queries/overview';
+import type { ChartRange } from '../storage/queries/timeSeries';
 
 type Ui = {
   listTab: ListTab;
   trendUnit: PeriodUnit;
   chartRange: ChartRange;
+  /** How often a tab was told to start afresh: at its top, and with no search. */
+  visits: Record<'home' | 'lists', number>;
   reminderDenied: boolean;
   settingsUnsaved: boolean;
 };
@@ -21,7 +19,8 @@ type Ui = {
 const INITIAL_UI: Ui = {
   listTab: 'notFollowingBack',
   trendUnit: 'week',
-  chartRange: 'all',
+  chartRange: 'tracked',
+  visits: { home: 0, lists: 0 },
   reminderDenied: false,
   settingsUnsaved: false,
 };
@@ -37,10 +36,15 @@ export const settingsSlice = createSlice({
 export const uiSlice = createSlice({
   name: 'ui',
   initialState: INITIAL_UI,
-  reducers: { uiChanged: (state, { payload }: PayloadAction<Partial<Ui>>) => ({ ...state, ...payload }) },
+  reducers: {
+    uiChanged: (state, { payload }: PayloadAction<Partial<Ui>>) => ({ ...state, ...payload }),
+    startedAfresh(state, { payload }: PayloadAction<keyof Ui['visits']>) {
+      state.visits[payload]++;
+    },
+  },
 });
 
 export const { settingsChanged } = settingsSlice.actions;
-export const { uiChanged } = uiSlice.actions;
+export const { uiChanged, startedAfresh } = uiSlice.actions;
 
 export type AppState = { settings: Settings; ui: Ui };

@@ -10,6 +10,11 @@ export function wholeDaysBetween(earlier: number, later: number): number {
   return Math.floor((later - earlier) / DAY);
 }
 
+/** How many local midnights lie between the two. */
+export function calendarDaysBetween(earlier: number, later: number): number {
+  return (Date.parse(isoDay(later)) - Date.parse(isoDay(earlier))) / 1000 / DAY;
+}
+
 /** YYYY-MM-DD in the local time zone. It runs for each row of a CSV, where dayjs is too slow. */
 export function isoDay(time: number): string {
   const date = new Date(time * 1000);

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTexts } from '../../hooks/useTexts';
-import { spanText } from '../../i18n/accountNotes';
-import { latestStint, type AccountDetail, type Stint } from '../../storage/queries/accountDetail';
+import { reasonText, spanText } from '../../i18n/phrases';
+import type { AccountDetail, FollowDetail } from '../../storage/queries/accountDetail';
 import { FactRow } from '../FactRow';
 
 type AccountFactsProps = { account: AccountDetail };
@@ -11,38 +11,42 @@ type AccountFactsProps = { account: AccountDetail };
 export function AccountFacts({ account }: AccountFactsProps): ReactNode {
   const texts = useTexts();
   const { t, format } = texts;
-  const theirs = latestStint(account, 'followers');
-  const mine = latestStint(account, 'following');
-  const since = (stint: Stint): string =>
-    stint.since === null ? t('rows.undated') : format.date(stint.since);
+  const { theirs, mine, loss, formerNames } = account;
+
+  function sinceRow(label: string, { since, carriedFrom }: FollowDetail): ReactNode {
+    const note = carriedFrom === null ? undefined : t('account.carried', { date: format.date(carriedFrom) });
+
+    return (
+      <FactRow label={label} note={note}>
+        {since === null ? t('rows.undated') : format.date(since)}
+      </FactRow>
+    );
+  }
+
+  function whyNote(): string | undefined {
+    if (loss?.reason === 'goneFromBoth' || loss?.reason === 'goneFromBothOrUnfollowed') {
+      return `${reasonText(texts, loss)}. ${t(`sections.${loss.reason}.note`)}`;
+    }
+
+    return (loss && reasonText(texts, loss)) ?? undefined;
+  }
 
   return (
     <View>
-      {theirs && (
-        <FactRow
-          label={t(theirs.end ? 'account.followedYouSince' : 'account.followsYouSince')}
-          note={
-            theirs.carriedFrom === null
-              ? undefined
-              : t('account.carried', { date: format.date(theirs.carriedFrom) })
-          }
-        >
-          {since(theirs)}
-        </FactRow>
-      )}
+      {theirs && sinceRow(t(theirs.end ? 'account.followedYouSince' : 'account.followsYouSince'), theirs)}
       {theirs?.end && (
-        <FactRow label={t(theirs.end.unclear ? 'flags.leftOrRenamed' : 'flags.left')}>
+        <FactRow label={t(loss ? 'flags.left' : 'rows.leftOrRenamed')} note={whyNote()}>
           {spanText(texts, theirs.end)}
         </FactRow>
       )}
-      {mine?.end === null && <FactRow label={t('account.youFollowSince')}>{since(mine)}</FactRow>}
-      {[...account.renames].reverse().map(({ from, after }, index) => (
+      {mine?.end === null && sinceRow(t('account.youFollowSince'), mine)}
+      {formerNames.map(({ name, lastSeenAt, inferred }) => (
         <FactRow
-          key={index}
-          label={t('account.formerName')}
-          note={t('account.lastSeen', { date: format.date(after) })}
+          key={name}
+          label={t(inferred ? 'account.likelyFormerName' : 'account.formerName')}
+          note={t('account.lastSeen', { date: format.date(lastSeenAt) })}
         >
-          {from}
+          {name}
         </FactRow>
       ))}
     </View>

@@ -2,32 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTexts } from '../../hooks/useTexts';
-import { latestStint, type AccountDetail } from '../../storage/queries/accountDetail';
+import type { AccountDetail } from '../../storage/queries/accountDetail';
 import { Chip } from '../Chip';
 
-type AccountFlagsProps = { account: AccountDetail; followersComplete: boolean };
+type AccountFlagsProps = { account: AccountDetail };
 
-export function AccountFlags({ account, followersComplete }: AccountFlagsProps): ReactNode {
+export function AccountFlags({ account }: AccountFlagsProps): ReactNode {
   const { t } = useTexts();
-  const theirs = latestStint(account, 'followers');
-  const followsMe = theirs?.end === null;
-  const iFollow = latestStint(account, 'following')?.end === null;
+  const { deleted, relation, loss, theirs, followUnfollow } = account;
 
   const flags = [
-    ['deleted', account.deleted],
-    ['mutual', followsMe && iFollow],
-    ['followsYou', followsMe && !iFollow],
-    ['left', theirs?.end?.unclear === false],
-    ['leftOrRenamed', theirs?.end?.unclear === true],
-    ['notFollowingBack', iFollow && !theirs && followersComplete],
-    ['followUnfollow', account.followUnfollow === 'certain'],
-    ['possiblyFollowUnfollow', account.followUnfollow === 'possible'],
-  ] as const;
-  return (
-    <View style={styles.flags}>
-      {flags.map(([flag, holds]) => holds && <Chip key={flag} label={t(`flags.${flag}`)} />)}
-    </View>
-  );
+    deleted && t('reasons.deleted'),
+    theirs?.end && t(loss ? 'flags.left' : 'rows.leftOrRenamed'),
+    // That a leaver does not follow back goes without saying.
+    !(theirs?.end && (relation === 'none' || relation === 'notFollowingBack')) && t(`relations.${relation}`),
+    followUnfollow === 'certain' && t('titles.followUnfollow'),
+    followUnfollow === 'possible' && t('flags.possiblyFollowUnfollow'),
+  ];
+
+  return <View style={styles.flags}>{flags.map((flag) => flag && <Chip key={flag} label={flag} />)}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,67 +1,65 @@
 import type { ReactNode } from 'react';
 
+import type { Moment } from '../../history/timeline';
 import { useTexts } from '../../hooks/useTexts';
 import type { Texts } from '../../i18n/formats';
-import { spanText } from '../../i18n/accountNotes';
-import type { AccountDetail, Stint } from '../../storage/queries/accountDetail';
+import { spanText } from '../../i18n/phrases';
 import { Icon, type IconName } from '../Icon';
 import { Section } from '../Section';
 import { Steps } from '../Steps';
 
-type AccountTimelineProps = { account: AccountDetail };
-type Moment = { at: number; icon: IconName; title: string; note: string };
+type AccountTimelineProps = { moments: Moment[] };
 
-function stintMoments(texts: Texts, stint: Stint, next: Stint | undefined): Moment[] {
+const ICONS: Record<Moment['kind'], IconName> = {
+  start: 'add',
+  end: 'remove',
+  away: 'pause',
+  back: 'return-down-back',
+  youUnfollowed: 'remove',
+  youBlocked: 'ban-outline',
+  renamed: 'swap-horizontal',
+  done: 'checkmark',
+};
+
+function describe(texts: Texts, moment: Moment): { title: string; note: string } {
   const { t, format } = texts;
-  const { list, since, firstSeenAt, arrivalUnclear, end } = stint;
-  const when = since === null ? t('timeline.by', { date: format.date(firstSeenAt) }) : format.date(since);
-  const began: Moment = {
-    at: since ?? firstSeenAt,
-    icon: 'add',
-    title: t(`timeline.${list}Began`),
-    note: arrivalUnclear ? `${when} · ${t('rows.newOrRenamed')}` : when,
-  };
+  const date = format.date(moment.at);
 
-  if (!end) {
-    return [began];
+  switch (moment.kind) {
+    case 'start': {
+      const when = moment.dated ? date : t('timeline.by', { date });
+      const note = moment.unclear ? `${when} · ${t('rows.newOrRenamed')}` : when;
+      return { title: t(`timeline.${moment.list}Start`), note };
+    }
+    case 'end':
+      return {
+        title: t(moment.unclear ? 'timeline.unclear' : `timeline.${moment.list}End`),
+        note: spanText(texts, moment.span),
+      };
+    case 'renamed': {
+      const { from, to, inferred, span } = moment;
+      return {
+        title: t(inferred ? 'timeline.likelyRenamed' : 'timeline.renamed', { from, to }),
+        note: spanText(texts, span),
+      };
+    }
+    case 'away':
+    case 'back':
+      return { title: t(`timeline.${moment.kind}`), note: t('home.exportOf', { date }) };
+    default:
+      return { title: t(`timeline.${moment.kind}`), note: date };
   }
-
-  const title = t(end.unclear ? 'timeline.unclear' : `timeline.${list}Ended`);
-  // One export can show both an end and the next follow, and the end came first.
-  const at = Math.min(end.by, (next?.since ?? Infinity) - 1);
-  return [began, { at, icon: end.unclear ? 'help' : 'remove', title, note: spanText(texts, end) }];
 }
 
-export function AccountTimeline({
-  account: { stints, renames, cleanedUpAt },
-}: AccountTimelineProps): ReactNode {
+export function AccountTimeline({ moments }: AccountTimelineProps): ReactNode {
   const texts = useTexts();
-  const { t, format } = texts;
-  const moments: Moment[] = [
-    ...stints.flatMap((stint, i) =>
-      stintMoments(
-        texts,
-        stint,
-        stints.slice(i + 1).find(({ list }) => list === stint.list),
-      ),
-    ),
-    ...renames.map((rename): Moment => {
-      const title = t('timeline.renamed', { from: rename.from, to: rename.to });
-      return { at: rename.by, icon: 'swap-horizontal', title, note: spanText(texts, rename) };
-    }),
-    ...cleanedUpAt.map((at): Moment => ({
-      at,
-      icon: 'checkmark',
-      title: t('timeline.done'),
-      note: format.date(at),
-    })),
-  ];
-  const steps = moments
-    .sort((a, b) => b.at - a.at)
-    .map(({ icon, title, note }) => ({ mark: <Icon name={icon} size={16} />, title, note }));
+  const steps = moments.map((moment) => ({
+    mark: <Icon name={ICONS[moment.kind]} size={16} />,
+    ...describe(texts, moment),
+  }));
 
   return (
-    <Section title={t('timeline.title')}>
+    <Section title={texts.t('timeline.title')}>
       <Steps steps={steps} />
     </Section>
   );

@@ -37,7 +37,7 @@ export function CleanupCard({ account, onDone, onKeep, onSkip }: CleanupCardProp
     <>
       <AccountHeading name={name}>
         <AppText kind="note" centred>
-          {deleted ? t('flags.deleted') : since}
+          {deleted ? t('reasons.deleted') : since}
         </AppText>
       </AccountHeading>
       <View style={shared.stack}>

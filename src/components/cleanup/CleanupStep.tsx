@@ -7,7 +7,7 @@ import { durationText } from '../../i18n/durations';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { FollowersIncomplete } from '../lists/FollowersIncomplete';
+import { ListIncomplete } from '../lists/ListIncomplete';
 import { CleanupCard } from './CleanupCard';
 
 type CleanupStepProps = { session: CleanupSession };
@@ -18,7 +18,7 @@ export function CleanupStep({ session }: CleanupStepProps): ReactNode {
   const { open, next, waiting, breakLeftMs } = session;
 
   if (!open) {
-    return <FollowersIncomplete />;
+    return <ListIncomplete list="followers" />;
   }
 
   if (breakLeftMs !== null) {

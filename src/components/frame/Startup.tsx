@@ -12,17 +12,19 @@ import { createStore } from '../../state/store';
 import type { Database } from '../../storage/database';
 import { NewerDatabase } from '../../storage/migrations/migrate';
 import { FONT_FILES } from '../../theme/type';
+import { createPace, type Pace } from '../../utils/pace';
 import { Button } from '../Button';
 import { BlockingScreen } from './BlockingScreen';
+import { UpgradeScreen } from './UpgradeScreen';
 
 type StartupProps = { children: (db: Database) => ReactNode };
 type Started = { db: Database; store: Store<AppState> };
 type Outcome = Started | { error: unknown };
 
-async function start(): Promise<Started> {
+async function start(pace: Pace): Promise<Started> {
   await loadAsync(FONT_FILES);
   clearCachedFiles();
-  const db = await openOwnDatabase();
+  const db = await openOwnDatabase(pace);
   const store = await createStore(db);
   await i18n.changeLanguage(store.getState().settings.language);
   return { db, store };
@@ -32,14 +34,19 @@ async function start(): Promise<Started> {
 export function Startup({ children }: StartupProps): ReactNode {
   const { t } = useTexts();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
+  // Only an upgrade of the stored data reports progress.
+  const [upgraded, setUpgraded] = useState<number | null>(null);
+
   useEffect(() => {
     if (!outcome) {
-      start().then(setOutcome, (error: unknown) => setOutcome({ error }));
+      start(createPace({ onProgress: setUpgraded })).then(setOutcome, (error: unknown) =>
+        setOutcome({ error }),
+      );
     }
   }, [outcome]);
 
   if (!outcome) {
-    return null;
+    return upgraded !== null && <UpgradeScreen progress={upgraded} />;
   }
 
   if ('db' in outcome) {

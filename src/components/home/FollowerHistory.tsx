@@ -1,45 +1,48 @@
 import { useCallback, type ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 
+import type { Snapshot } from '../../history/types';
 import { useAppState } from '../../hooks/useAppState';
 import { useQuery } from '../../hooks/useQuery';
 import { useTexts } from '../../hooks/useTexts';
-import { CHART_RANGES, uiChanged, type ChartRange } from '../../state/slices';
+import { uiChanged } from '../../state/slices';
 import type { Sql } from '../../storage/database';
-import { readChart } from '../../storage/queries/chart';
-import { nowInSeconds } from '../../utils/time';
+import { CHART_RANGES, readChart, type ChartRange } from '../../storage/queries/timeSeries';
 import { AppText } from '../AppText';
 import { Section } from '../Section';
 import { Segments } from '../Segments';
 import { HistoryChart } from './HistoryChart';
 
-type FollowerHistoryProps = { complete: boolean };
+type FollowerHistoryProps = { latest: Snapshot };
 
 const RANGES = Object.keys(CHART_RANGES) as ChartRange[];
 
-export function FollowerHistory({ complete }: FollowerHistoryProps): ReactNode {
+export function FollowerHistory({ latest }: FollowerHistoryProps): ReactNode {
   const { t } = useTexts();
   const dispatch = useDispatch();
-  const range = useAppState((state) => state.ui.chartRange);
-  const points = useQuery(
-    useCallback((sql: Sql) => readChart(sql, CHART_RANGES[range], nowInSeconds()), [range]),
-  );
+  const chosen = useAppState((state) => state.ui.chartRange);
+
+  const ranges = RANGES.filter((each) => each !== 'tracked' || latest.position > 1);
+  const range = ranges.includes(chosen) ? chosen : 'all';
+  const points = useQuery(useCallback((sql: Sql) => readChart(sql, range), [range]));
 
   if (!points?.length) {
     return null;
   }
 
+  const hasMinimums = points.some(({ certainty }) => certainty === 'atLeast');
+
   return (
     <Section title={t('chart.title')}>
-      <HistoryChart points={points} complete={complete} />
+      <HistoryChart points={points} />
       <Segments
-        values={RANGES}
+        values={ranges}
         current={range}
         label={(each) => t(`chart.${each}`)}
         onChange={(chartRange) => dispatch(uiChanged({ chartRange }))}
       />
       <AppText kind="note">
-        {t('chart.marks')} {points[0].beforeFirstExport && t('chart.dashed')}
+        {t('chart.marks')} {hasMinimums && t('chart.dashed')}
       </AppText>
     </Section>
   );

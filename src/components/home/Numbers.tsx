@@ -4,63 +4,80 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useTexts } from '../../hooks/useTexts';
+import { hedgeOf } from '../../i18n/phrases';
 import { openAccounts } from '../../navigation/routes';
-import { uiChanged } from '../../state/slices';
+import { startedAfresh, uiChanged } from '../../state/slices';
 import type { Overview } from '../../storage/queries/overview';
 import { palette } from '../../theme/palette';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { FollowersIncomplete } from '../lists/FollowersIncomplete';
+import { ListIncomplete } from '../lists/ListIncomplete';
 import { Tappable } from '../Tappable';
-import { Figures } from './Figures';
 
 type NumbersProps = { overview: Overview };
 
 const COUNTED = ['followers', 'following', 'mutual'] as const;
 
 export function Numbers({ overview }: NumbersProps): ReactNode {
-  const { t, format } = useTexts();
+  const texts = useTexts();
+  const { t, format } = texts;
   const dispatch = useDispatch();
-  const { notFollowingBack, ignored, latest } = overview;
+  const { notFollowingBack, ignored, notConfirmed } = overview;
 
-  const figures = COUNTED.map((kind) => ({
-    label: t(`titles.${kind}`),
-    value: format.number(overview[kind]),
-    above: kind === 'following' || latest.complete ? undefined : t('home.atLeast'),
-    onPress: () => openAccounts({ kind }),
-  }));
-
-  function openList(): void {
+  function openNotFollowingBack(): void {
     dispatch(uiChanged({ listTab: 'notFollowingBack' }));
+    dispatch(startedAfresh('lists'));
     router.navigate('/lists');
   }
 
   return (
-    <>
-      <Figures figures={figures} />
+    <View style={styles.numbers}>
+      <View style={styles.figures}>
+        {COUNTED.map((kind) => (
+          <Tappable key={kind} onPress={() => openAccounts(kind)} style={[styles.tile, styles.figure]}>
+            {overview[kind].certainty !== 'exact' && (
+              <AppText kind="note">{hedgeOf(texts, overview[kind].certainty)}</AppText>
+            )}
+            <AppText kind="figure">{format.number(overview[kind].count)}</AppText>
+            <View style={styles.label}>
+              <AppText kind="note">{t(`titles.${kind}`)}</AppText>
+              <Icon name="chevron-forward" size={13} color="accentInk" />
+            </View>
+          </Tappable>
+        ))}
+      </View>
+
       {notFollowingBack === null ? (
-        <FollowersIncomplete />
+        <ListIncomplete list="followers" />
       ) : (
-        <Tappable onPress={openList} style={[shared.line, styles.card]}>
+        <Tappable onPress={openNotFollowingBack} style={[shared.line, styles.tile, styles.wide]}>
           <View style={shared.fill}>
             <AppText kind="row">{t('titles.notFollowingBack')}</AppText>
+            {notConfirmed > 0 && (
+              <AppText kind="note">{t('home.notConfirmed', { count: notConfirmed })}</AppText>
+            )}
             {ignored > 0 && <AppText kind="note">{t('home.ignored', { count: ignored })}</AppText>}
           </View>
           <AppText kind="figure">{format.number(notFollowingBack)}</AppText>
-          <Icon name="chevron-forward" size={20} color="mutedInk" />
+          <Icon name="chevron-forward" size={20} color="accentInk" />
         </Tappable>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    padding: 14,
-    borderRadius: 14,
-    borderWidth: 1,
-    borderColor: palette.soft,
-    backgroundColor: palette.wash,
+  numbers: { gap: 8 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: { borderRadius: 14, borderWidth: 1, borderColor: palette.soft },
+  figure: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 6,
+    paddingVertical: 10,
   },
+  label: { flexDirection: 'row', alignItems: 'center' },
+  wide: { padding: 14 },
 });

@@ -1,92 +1,76 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { CheckedExport, Contents } from '../../exports/types';
-import { warningsOf } from '../../history/warnings';
-import { useExportReview } from '../../hooks/useExportReview';
+import type { Contents } from '../../exports/types';
+import { useAction } from '../../hooks/useAction';
+import type { Edits } from '../../hooks/usePickReview';
+import { usePrompts } from '../../hooks/usePrompts';
 import { useTexts } from '../../hooks/useTexts';
-import { goBack } from '../../navigation/routes';
+import type { PickDecision } from '../../importing/review';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Callout } from '../Callout';
-import { PushedScreen } from '../PushedScreen';
-import { SwitchRow } from '../SwitchRow';
-import { ProgressPanel } from '../ProgressPanel';
+import { RequestExportButton } from '../RequestExportButton';
 import { ExportDateField } from './ExportDateField';
 import { ExportSummary } from './ExportSummary';
 import { ExportWarnings } from './ExportWarnings';
 
-type CheckReportProps = { checked: CheckedExport; contents: Contents; onPickAnother: () => void };
+type CheckReportProps = {
+  decision: PickDecision;
+  contents: Contents;
+  isLatest: boolean;
+  /** It is one of several in the pick, and says less. */
+  brief: boolean;
+  onEdit: (edits: Edits) => void;
+};
 
-export function CheckReport({ checked, contents, onPickAnother }: CheckReportProps): ReactNode {
-  const { t, format } = useTexts();
-  const { review, choices, dateConfirmed, canSave, job, choose, confirmDate, save } =
-    useExportReview(checked);
-  const { facts } = checked;
+export function CheckReport({ decision, contents, isLatest, brief, onEdit }: CheckReportProps): ReactNode {
+  const { t } = useTexts();
+  const run = useAction();
+  const { confirm } = usePrompts();
+  const { judged, blocker, warnings, order } = decision;
+  const isFlawless = !blocker && !judged.doubt && warnings.length + order.places.length === 0;
 
-  if (!review || job.progress !== null) {
-    const saving = job.progress !== null;
-    return (
-      <PushedScreen title={t('import.title')}>
-        <ProgressPanel
-          title={t(saving ? 'import.saving' : 'import.reading')}
-          progress={job.progress ?? 1}
-          onCancel={saving ? job.cancel : goBack}
-        />
-      </PushedScreen>
-    );
+  function importAnyway(): void {
+    void run(async () => {
+      const anyway = { label: t('import.anyway'), danger: true };
+      onEdit({ overruled: await confirm(t('import.anywayQuestion'), t('import.anywayBody'), anyway) });
+    });
   }
 
-  const judged = { ...facts, ...review };
-  const blocker = review.duplicate ? 'duplicate' : review.otherAccount ? 'other-account' : null;
-  const footer = (
-    <>
-      {!review.duplicate && review.dateNeedsConfirming && (
-        <SwitchRow
-          label={t('import.dateIsRight', { date: format.date(choices.exportedAt) })}
-          note={t('import.dateIsRightNote')}
-          value={dateConfirmed}
-          onChange={confirmDate}
-        />
-      )}
-      {blocker ? (
-        <Button label={t('import.another')} onPress={onPickAnother} />
-      ) : (
-        <Button label={t('common.save')} disabled={!canSave} onPress={save} />
-      )}
-    </>
-  );
-
   return (
-    <PushedScreen title={t('import.title')} footer={footer}>
+    <>
       {blocker ? (
         <Callout
-          tone={review.duplicate ? 'info' : 'danger'}
+          tone={blocker === 'duplicate' ? 'info' : 'danger'}
           title={t(`problems.${blocker}.title`)}
           body={t(`problems.${blocker}.body`)}
         />
       ) : (
-        <ExportWarnings
-          judged={judged}
-          allTime={choices.allTime}
-          onAllTime={(allTime) => choose({ allTime })}
-        />
+        <ExportWarnings decision={decision} isLatest={isLatest} onEdit={onEdit} />
       )}
-      {!blocker && review.signs.length + warningsOf(judged).length === 0 && (
-        <Callout tone="good" title={t('import.good')} body={t('import.goodBody')} />
-      )}
+      {isFlawless && !brief && <Callout tone="good" title={t('import.good')} body={t('import.goodBody')} />}
+
       <View>
-        <ExportSummary contents={contents} facts={facts} />
-        {!review.duplicate && (
-          <ExportDateField
-            facts={facts}
-            value={choices.exportedAt}
-            onChange={(exportedAt) => choose({ exportedAt })}
-          />
+        {brief ? (
+          <AppText>
+            {t('history.counts', { followers: judged.followers.count, following: judged.following.count })}
+          </AppText>
+        ) : (
+          <ExportSummary contents={contents} facts={judged} />
         )}
+        {!blocker && <ExportDateField facts={judged} value={judged.exportedAt} onEdit={onEdit} />}
       </View>
-      {blocker === 'other-account' && (
-        <Button label={t('import.anyway')} look="secondary" disabled={!canSave} onPress={save} />
+
+      {blocker === 'duplicate' && !brief && (
+        <>
+          <AppText color="mutedInk">{t('import.requestNew')}</AppText>
+          <RequestExportButton look="secondary" />
+        </>
       )}
-    </PushedScreen>
+      {blocker === 'other-account' && (
+        <Button label={t('import.anyway')} look="secondary" onPress={importAnyway} />
+      )}
+    </>
   );
 }

@@ -1,22 +1,30 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useQuery } from '../../hooks/useQuery';
+import { useShareList } from '../../hooks/useShareList';
 import { useTexts } from '../../hooks/useTexts';
+import { openAccounts } from '../../navigation/routes';
 import type { Sql } from '../../storage/database';
-import { readListPage, type ListedAccount } from '../../storage/queries/accounts';
+import { readListPage, totalOf, type ListedAccount } from '../../storage/queries/accounts';
 import type { Selection } from '../../storage/queries/selections';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
+import { RoundButton } from '../RoundButton';
 import { SearchField } from '../SearchField';
-import { AccountRow } from './AccountRow';
+import { AccountRow, SelectionContext } from './AccountRow';
+import { SectionHeading } from './SectionHeading';
 import { SwipeToIgnore } from './SwipeToIgnore';
 
 type AccountListProps = {
   /** Memoized. */
   selection: Selection;
+  /** The list's name in a share. */
+  title: string;
+  firstSearch?: string;
   above?: ReactNode;
   hint?: string;
   empty: ReactNode;
@@ -25,68 +33,97 @@ type AccountListProps = {
 
 const FIRST_PAGE = 100;
 
-export function AccountList({ selection, above, hint, empty, swipeable }: AccountListProps): ReactNode {
+export function AccountList({
+  selection,
+  title,
+  firstSearch = '',
+  above,
+  hint,
+  empty,
+  swipeable,
+}: AccountListProps): ReactNode {
   const { t } = useTexts();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState(firstSearch);
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const page = useQuery(
+
+  const answer = useQuery(
     useCallback((sql: Sql) => readListPage(sql, selection, { search, limit }), [selection, search, limit]),
   );
-  const { accounts = [], total } = page?.selection === selection ? page : {};
+  const page = answer?.selection === selection ? answer : undefined;
+  const { accounts = [], counts = {} } = page ?? {};
+  const share = useShareList(selection, title, page?.search ?? search);
+  const isEmpty = page?.search === '' && accounts.length === 0;
 
   const renderItem = useCallback(
-    ({ item, index }: { item: ListedAccount; index: number }) => (
+    ({ item, index }: ListRenderItemInfo<ListedAccount>) => (
       <>
-        {item.reason === 'possiblyLeftEarly' && page?.accounts[index - 1]?.reason !== item.reason && (
-          <View style={[shared.inset, styles.divider]}>
-            <AppText kind="section">{t('lists.possibly')}</AppText>
-            <AppText kind="note">{t('lists.possiblyNote')}</AppText>
-          </View>
+        {item.section !== 'main' && page?.accounts[index - 1]?.section !== item.section && (
+          <SectionHeading section={item.section} counts={page?.counts ?? {}} />
         )}
         {swipeable ? (
-          <SwipeToIgnore account={item} ignored={item.reason === 'ignored'} />
+          <SwipeToIgnore account={item} ignored={selection.kind === 'ignored'} />
         ) : (
           <AccountRow account={item} />
         )}
       </>
     ),
-    [page, swipeable, t],
+    [page, swipeable, selection],
+  );
+
+  function loadMore(): void {
+    if (accounts.length === limit) {
+      setLimit(limit * 2);
+    }
+  }
+
+  const header = (
+    <View style={[shared.inset, shared.stack, styles.header]}>
+      {above}
+      <View style={[shared.line, styles.tools, isEmpty && styles.hidden]}>
+        <View style={shared.fill}>
+          <SearchField firstText={firstSearch} onSearch={setSearch} />
+        </View>
+        {accounts.length > 0 && <RoundButton icon="share-outline" label={t('share.title')} onPress={share} />}
+      </View>
+      {accounts.length > 0 && (
+        <AppText kind="note">
+          {[t('lists.count', { count: totalOf(counts) }), hint].filter(Boolean).join(' · ')}
+        </AppText>
+      )}
+    </View>
   );
 
   const noMatch = (
-    <EmptyState icon="search-outline" title={t('lists.noMatch')} body={t('lists.noMatchBody')} />
+    <EmptyState icon="search-outline" title={t('lists.noMatch')} body={t('lists.noMatchBody')}>
+      {selection.kind !== 'everyone' && (
+        <Button
+          label={t('lists.searchEveryone')}
+          look="secondary"
+          onPress={() => openAccounts('everyone', search)}
+        />
+      )}
+    </EmptyState>
   );
+
   return (
-    <FlashList
-      data={accounts}
-      renderItem={renderItem}
-      keyExtractor={(item) => `${item.id} ${item.reason} ${item.at}`}
-      onEndReached={() => accounts.length === limit && setLimit(limit * 2)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={
-        <View style={[shared.inset, shared.stack, styles.header]}>
-          {above}
-          <View style={total === 0 && styles.hidden}>
-            <SearchField onSearch={setSearch} />
-          </View>
-          {total ? (
-            <AppText kind="note">
-              {[t('lists.count', { count: total }), hint].filter(Boolean).join(' · ')}
-            </AppText>
-          ) : null}
-        </View>
-      }
-      ListEmptyComponent={
-        total === undefined ? null : <View style={shared.inset}>{total === 0 ? empty : noMatch}</View>
-      }
-    />
+    <SelectionContext value={selection}>
+      <FlashList
+        data={accounts}
+        renderItem={renderItem}
+        keyExtractor={({ id, event }) => `${id} ${event}`}
+        onEndReached={loadMore}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={header}
+        ListEmptyComponent={page && <View style={shared.inset}>{isEmpty ? empty : noMatch}</View>}
+      />
+    </SelectionContext>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: 10 },
+  header: { paddingTop: 10, paddingBottom: 4 },
+  tools: { gap: 8 },
   hidden: { display: 'none' },
-  divider: { gap: 2, paddingTop: 16, paddingBottom: 4 },
 });

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import { createContext, useContext, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTexts } from '../../hooks/useTexts';
-import { reasonText } from '../../i18n/accountNotes';
+import { rowNotes } from '../../i18n/rowNotes';
 import type { ListedAccount } from '../../storage/queries/accounts';
+import type { Selection } from '../../storage/queries/selections';
 import { palette } from '../../theme/palette';
 import { shared } from '../../theme/shared';
 import { AppText } from '../AppText';
@@ -14,31 +15,34 @@ import { Tappable } from '../Tappable';
 
 type AccountRowProps = ComponentProps<typeof Tappable> & { account: ListedAccount; mayOpen?: () => boolean };
 
+/** The list that a row stands in, which decides what is worth saying of the account. */
+export const SelectionContext = createContext<Selection>({ kind: 'everyone' });
+
 export function AccountRow({ account, mayOpen, ...props }: AccountRowProps): ReactNode {
   const texts = useTexts();
-  const { t } = texts;
-  const { id, name, formerly, deleted } = account;
-  const notes = [
-    deleted && t('flags.deleted'),
-    formerly && t('rows.formerly', { name: formerly }),
-    reasonText(texts, account),
-  ];
+  const notes = rowNotes(texts, account, useContext(SelectionContext));
+
+  function open(): void {
+    if (mayOpen?.() !== false) {
+      router.navigate(`/account/${account.id}`);
+    }
+  }
 
   return (
-    <Tappable
-      {...props}
-      testID="account-row"
-      onPress={() => mayOpen?.() !== false && router.navigate(`/account/${id}`)}
-      style={[shared.line, shared.inset, styles.row]}
-    >
-      <LetterAvatar name={name} />
+    <Tappable {...props} testID="account-row" onPress={open} style={[shared.line, shared.inset, styles.row]}>
+      <LetterAvatar name={account.name} />
       <View style={shared.fill}>
-        <AppText kind="row">{name}</AppText>
-        {notes.filter(Boolean).map((note) => (
-          <AppText key={note} kind="note">
+        <AppText kind="row">{account.name}</AppText>
+        {notes.map((note, index) => (
+          <AppText key={index} kind="note">
             {note}
           </AppText>
         ))}
+        {account.done === 1 && (
+          <AppText kind="chip" color="accentInk">
+            {texts.t('rows.done')}
+          </AppText>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} color="faint" />
     </Tappable>

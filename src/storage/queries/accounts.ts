@@ -23,6 +23,8 @@ export type ListedAccount = ListedEvent & {
   relation: Relation;
   /** The former name that fits the search, or else the latest. */
   formerly: string | null;
+  /** Latest first. */
+  formerNames: string[];
   /** Null where the follow does not stand, or has no date. */
   followsYouSince: number | null;
   youFollowSince: number | null;
@@ -69,7 +71,7 @@ export async function listAccounts(
     ([name, column]) => `${events ? column : 'NULL'} AS "${name}"`,
   );
 
-  const rows = await sql.all<Omit<ListedAccount, 'section'> & { section: number }>(
+  const rows = await sql.all<Omit<ListedAccount, 'section' | 'formerNames'> & { section: number }>(
     `SELECT a.id, a.name, a.deleted, a.relation, a.former_names AS formerly,
        nullif(a.follower_since, 0) AS followsYouSince, nullif(a.following_since, 0) AS youFollowSince,
        (a.following_since IS NOT NULL AND ${IS_DONE}) AS done, ${sections?.index ?? 0} AS section, ${eventColumns.join()}
@@ -79,9 +81,9 @@ export async function listAccounts(
   );
 
   return rows.map((row) => {
-    const former = row.formerly ? row.formerly.split(FORMER_NAME_SEPARATOR) : [];
-    const formerly = former.find((name) => name.includes(text)) ?? former[0] ?? null;
-    return Object.assign(row, { formerly, section: sections?.names[row.section] ?? 'main' });
+    const formerNames = row.formerly ? row.formerly.split(FORMER_NAME_SEPARATOR) : [];
+    const formerly = formerNames.find((name) => name.includes(text)) ?? formerNames[0] ?? null;
+    return Object.assign(row, { formerly, formerNames, section: sections?.names[row.section] ?? 'main' });
   });
 }
 
@@ -104,13 +106,16 @@ export async function countSections(
   return Object.fromEntries(filled.map(({ section, count }) => [sections?.names[section] ?? 'main', count]));
 }
 
-/** Accounts that are not confirmed, or only possibly in a list, stand apart and are not in its count. */
-export function totalOf({
-  notConfirmed: _notConfirmed,
-  possibly: _possibly,
-  ...counted
-}: SectionCounts): number {
-  return Object.values(counted).reduce((sum, count) => sum + count, 0);
+/** Accounts that are not confirmed, or only possibly in a list, are not in its count. */
+export function standsApart(section: string): boolean {
+  return section === 'notConfirmed' || section === 'possibly';
+}
+
+export function totalOf(counts: SectionCounts): number {
+  return Object.entries(counts).reduce(
+    (sum, [section, count]) => sum + (standsApart(section) ? 0 : count),
+    0,
+  );
 }
 
 export async function countAccounts(sql: Sql, selection: Selection): Promise<number> {

@@ -61,7 +61,16 @@ export async function readChanges(sql: Sql, snapshots: JudgedSnapshot[]): Promis
   return snapshots.slice(1).map((snapshot, i) => toChange(snapshots[i], snapshot, counts));
 }
 
-export type ChangeDetail = Change & { doneConfirmed: number; doneStillFollowed: number };
+/** Newest first. The first export has no change. */
+export async function readImportHistory(
+  sql: Sql,
+): Promise<{ snapshot: JudgedSnapshot; change: Change | undefined }[]> {
+  const snapshots = await readSnapshots(sql);
+  const changes = await readChanges(sql, snapshots);
+  return snapshots.map((snapshot, i) => ({ snapshot, change: changes[i - 1] })).reverse();
+}
+
+export type ChangeDetail = Change & { isLatest: boolean; doneConfirmed: number; doneStillFollowed: number };
 
 /** Null for the first export, and for one that is not stored. */
 export async function readChange(sql: Sql, snapshotId: number): Promise<ChangeDetail | null> {
@@ -75,6 +84,7 @@ export async function readChange(sql: Sql, snapshotId: number): Promise<ChangeDe
   const [change] = await readChanges(sql, snapshots.slice(position - 2, position));
   return {
     ...change,
+    isLatest: position === snapshots.length,
     doneConfirmed: await countAccounts(sql, { kind: 'doneConfirmed', position }),
     doneStillFollowed: await countAccounts(sql, { kind: 'doneStillFollowed', position }),
   };

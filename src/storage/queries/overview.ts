@@ -1,9 +1,15 @@
-import { followersCertainty, followingCertainty, weakest, type Certainty } from '../../history/certainty';
+import {
+  checkedFollowers,
+  followersCertainty,
+  followingCertainty,
+  weakest,
+  type Certainty,
+} from '../../history/certainty';
 import type { Relation } from '../../history/relation';
 import type { JudgedSnapshot } from '../../history/types';
 import type { Sql } from '../database';
-import { readLatestSnapshots } from '../record/snapshots';
-import { countSections, listAccounts, type ListedAccount } from './accounts';
+import { readLatestSnapshots, readSnapshots } from '../record/snapshots';
+import { countAccounts, countSections, listAccounts, type ListedAccount } from './accounts';
 import { readChanges, type Change } from './changes';
 
 export type Figure = { count: number; certainty: Certainty };
@@ -16,7 +22,9 @@ export type Overview = Record<'followers' | 'following' | 'mutual', Figure> & {
   ignored: number;
   notConfirmed: number;
   change: Change | null;
-  /** The first few of those whom the latest export shows lost. */
+  /** How many of the change's losses may lie before the previous export. */
+  leftEarlier: number;
+  /** The first few of the others. */
   leavers: ListedAccount[];
 };
 
@@ -41,6 +49,7 @@ export async function readOverview(sql: Sql): Promise<Overview | null> {
   const following = { count: followingCount, certainty: followingCertainty(latest, followingCount) };
   const { main = 0, notConfirmed = 0 } = await countSections(sql, { kind: 'notFollowingBack' });
   const left = { kind: 'left', from: latest.position, to: latest.position } as const;
+  const leavers = await listAccounts(sql, left, { limit: LEAVERS_SHOWN });
 
   return {
     latest,
@@ -51,6 +60,38 @@ export async function readOverview(sql: Sql): Promise<Overview | null> {
     ignored: countOf('notFollowingBack') - main,
     notConfirmed,
     change: (await readChanges(sql, snapshots))[0] ?? null,
-    leavers: await listAccounts(sql, left, { limit: LEAVERS_SHOWN }),
+    leftEarlier: (await countSections(sql, left)).earlier ?? 0,
+    leavers: leavers.filter(({ section }) => section !== 'earlier'),
   };
+}
+
+export const LIST_TABS = ['notFollowingBack', 'youStillFollow', 'followUnfollow', 'ignored'] as const;
+export type ListTab = (typeof LIST_TABS)[number];
+
+/** Null for a list that the stored exports cannot give. */
+export async function readListCounts(sql: Sql, windowDays: number): Promise<Record<ListTab, number | null>> {
+  const [latest, previous] = await readLatestSnapshots(sql);
+  const count = (kind: ListTab): Promise<number> => countAccounts(sql, { kind, windowDays });
+
+  return {
+    notFollowingBack: latest?.complete.followers ? await count('notFollowingBack') : null,
+    youStillFollow: previous ? await count('youStillFollow') : null,
+    followUnfollow: previous ? await count('followUnfollow') : null,
+    ignored: await count('ignored'),
+  };
+}
+
+/** How much the stored exports know, taken together. */
+export type Reach = Pick<JudgedSnapshot, 'complete'> & { exports: number; everyLossKnown: boolean };
+
+export async function readReach(sql: Sql): Promise<Reach | null> {
+  const snapshots = await readSnapshots(sql);
+  const latest = snapshots.at(-1);
+
+  if (!latest) {
+    return null;
+  }
+
+  const everyLossKnown = snapshots.slice(1).every((each, i) => checkedFollowers(snapshots[i], each) === null);
+  return { complete: latest.complete, exports: snapshots.length, everyLossKnown };
 }

@@ -1,19 +1,13 @@
 import { followerCurve, type CurvePoint } from '../../history/curve';
 import type { EventKind } from '../../history/events';
 import { periodsBetween, type Period, type PeriodUnit } from '../../history/periods';
-import {
-  comparedIn,
-  lossesIn,
-  trendRows,
-  type PeriodLosses,
-  type ShownLosses,
-  type TrendRow,
-} from '../../history/trend';
+import { comparedIn, trendRows, type ShownLosses, type TrendRow } from '../../history/trend';
 import type { JudgedSnapshot } from '../../history/types';
 import { DAY } from '../../utils/time';
 import { LIST_ID, selectColumns } from '../bulk';
 import type { Sql } from '../database';
 import { readSnapshots } from '../record/snapshots';
+import { countAccounts } from './accounts';
 
 const FOLLOWERS = `follows WHERE list = ${LIST_ID.followers}`;
 
@@ -63,16 +57,28 @@ export async function readTrend(sql: Sql, unit: PeriodUnit): Promise<TrendRow[]>
   return trendRows(periods, gained, snapshots, await readEnds(sql, 'lost')).reverse();
 }
 
-/** `from` and `to` are the positions of the exports that show the losses. */
-export type PeriodDetail = { lost: PeriodLosses | null; from: number; to: number };
+/** `from` and `to` are the positions of the exports that show the losses and the unclear accounts. */
+export type PeriodDetail = Pick<TrendRow, 'lost' | 'gainedAtLeast'> & {
+  from: number;
+  to: number;
+  unclear: number;
+};
 
-export async function readPeriod(sql: Sql, period: Period): Promise<PeriodDetail> {
+export async function readPeriod(sql: Sql, period: Period): Promise<PeriodDetail | null> {
   const snapshots = await readSnapshots(sql);
+
+  if (snapshots.length === 0) {
+    return null;
+  }
+
   const positions = comparedIn(period, snapshots).map(({ position }) => position);
+  const exports = { from: positions[0] ?? 0, to: positions.at(-1) ?? 0 };
+  const [{ lost, gainedAtLeast }] = trendRows([period], [0], snapshots, await readEnds(sql, 'lost'));
   return {
-    lost: lossesIn(period, snapshots, await readEnds(sql, 'lost')),
-    from: positions[0] ?? 0,
-    to: positions.at(-1) ?? 0,
+    lost,
+    gainedAtLeast,
+    ...exports,
+    unclear: await countAccounts(sql, { kind: 'unclear', ...exports }),
   };
 }
 
