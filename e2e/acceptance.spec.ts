@@ -27,7 +27,8 @@ test('acceptance 1: a fresh install shows the empty state', async ({ app, page }
 });
 
 test('acceptance 2: Home shows the numbers, also after a restart', async ({ app, page }) => {
-  await app.import(SMALL_ZIP);
+  await app.pick(SMALL_ZIP);
+  await app.save();
   await app.expectNumbers(3, 5, 2, 3);
   await page.reload();
   await app.tap(/^Not following back/);
@@ -67,8 +68,8 @@ test('acceptance 5: a lost follower is in You still follow and in Trend', async 
 
 test('acceptance 6: a rename is no unfollow', async ({ app }) => {
   await app.import(on(ONE, { a: T }), on(TWO, { b: T }));
-  await expect(app.button('0 Left')).toBeVisible();
-  await expect(app.button('0 New')).toBeVisible();
+  await expect(app.news()).toContainText('Nobody left');
+  await expect(app.button(/ New$/)).toHaveCount(0);
   await app.tap('1 Renamed');
   await expect(app.row('b')).toContainText('formerly a');
   await app.row('b').click();
@@ -88,7 +89,7 @@ test('acceptance 7: a swipe ignores, and a swipe restores', async ({ app }) => {
   await app.expectNames(['club_1']);
   await app.swipe('club_1');
   await app.expectNames([]);
-  await app.tab('Not following back');
+  await app.list('Not following back');
   await app.expectNames(['00731', 'club_1', 'star']);
 });
 
@@ -136,7 +137,7 @@ test('acceptance 10: a backup returns everything, with the right password only',
   await app.control('heading', 'Home').waitFor({ timeout: 90_000 });
   await page.reload();
   await app.expectNumbers(30, 32, 30, 1);
-  await expect(app.button('−1 Left')).toBeVisible();
+  await expect(app.news()).toContainText('1 follower has left');
   await app.list('Ignored');
   await app.expectNames(['star']);
   await app.more('Settings');

@@ -74,7 +74,7 @@ test('a kept account is ignored, and is not in the queue on the next visit', asy
   await expect(app.text('Kept first, now in Ignored')).toBeVisible();
   await app.back();
   await expect(app.button('Undo')).toHaveCount(0);
-  await app.tab('Ignored');
+  await app.tab(/^Ignored/);
   await app.expectNames(['first']);
   await app.tab('Not following back');
   await app.tap('Clean-up');

@@ -3,13 +3,10 @@ import { writeFileSync } from 'node:fs';
 import {
   at,
   crowd,
-  exported,
   files,
-  loose,
   on,
   ONE,
   SMALL_FILES,
-  STEADY,
   T,
   THREE,
   TWO,
@@ -20,50 +17,6 @@ import {
 } from '../tests/support/exports';
 import { App, expect, test } from './support/app';
 
-const RECENT = crowd('recent', 30, '2025-04-01', 864_000);
-
-test('an export cut short shows no names, until the user says All time', async ({ app }) => {
-  await app.pick(exported(ONE, RECENT, STEADY));
-  await expect(app.text('Looks cut short')).toBeVisible();
-  await app.save();
-  await app.expectNumbers('at least 30', 30, 'at least 0');
-  await expect(app.button(/^Not following back/)).toHaveCount(0);
-  await app.tab('Lists');
-  await expect(app.text('Older followers are missing').last()).toBeVisible();
-  await app.expectNames([]);
-  await expect(app.button('Clean-up')).toHaveCount(0);
-
-  await app.more('Import history');
-  await app.menu('Mar 4, 2026');
-  await app.control('switch', 'I chose All time').click();
-  await app.tap('Save');
-  await app.answer('Save');
-  await app.at('Import history');
-  await app.back();
-  await app.tab('Home');
-  await app.expectNumbers(30, 30, 0, 30);
-});
-
-test('Save waits for a doubtful date, and uses the corrected one', async ({ app, page }) => {
-  await app.import(on(ONE, { x: T }));
-  await app.pick(loose(files(STEADY, STEADY)));
-  await expect(app.button('Save')).toBeDisabled();
-  await page.getByLabel("Export's date").fill(TWO);
-  await app.save();
-  await expect(app.text('Export of Mar 11, 2026')).toBeVisible();
-  await expect(app.button('−1 Left')).toBeVisible();
-});
-
-test("another account's export needs a confirmation", async ({ app }) => {
-  await app.import(on(ONE));
-  await app.pick(exported(TWO, crowd('p', 40, '2018-06-01', 604_801), crowd('q', 40, '2018-06-02', 604_801)));
-  await expect(app.text('This looks like another account')).toBeVisible();
-  await expect(app.button('Save')).toHaveCount(0);
-  await app.tap('Import anyway');
-  await app.answer('Import anyway');
-  await app.expectNumbers(40, 40, 0, 40);
-});
-
 test('deleting exports rebuilds the history, down to the welcome', async ({ app }) => {
   await app.import(on(ONE, { x: T }, { star: U }));
   await app.tab('Lists');
@@ -72,10 +25,10 @@ test('deleting exports rebuilds the history, down to the welcome', async ({ app 
   await app.tab('Home');
   await app.pick(on(TWO));
   await app.button('Save').dblclick();
-  await expect(app.button('−1 Left')).toBeVisible();
+  await expect(app.news()).toContainText('1 follower has left');
   await app.more('Import history');
   for (const day of ['Mar 11, 2026', 'Mar 4, 2026']) {
-    await app.menu(day);
+    await app.tap(`Correct or delete: ${day}`);
     await app.menu('Delete this export');
     await app.answer('Delete');
   }
@@ -136,19 +89,12 @@ test('follow-unfollow lists the certain before the possible', async ({ app }) =>
   await app.import(on(ONE, { quick: at('2026-03-01'), slow: at('2026-02-11') }, mine), on(THREE, {}, mine));
   await app.list('Follow-unfollow');
   await app.expectNames(['quick', 'slow']);
-  await expect(app.text('Possibly', { exact: true })).toBeVisible();
-});
-
-test('the chart shows the date and count under the finger', async ({ app, page }) => {
-  await app.import(on(ONE, { x: T }), on(TWO));
-  const chart = page.getByRole('img', { name: /^Follower history\. Jan 1, 2019: At least 1 follower\./ });
-  await chart.click({ position: { x: 100, y: 80 } });
-  await expect(app.text('At least 30 followers').locator('..')).toContainText(/202[01]/);
+  await expect(app.control('heading', 'Possibly · 1')).toBeVisible();
 });
 
 test("sample data never mixes with the user's own", async ({ app, page }) => {
   await app.tap('Try sample data');
-  await expect(app.button(/^−\d+ Left/)).toBeVisible();
+  await expect(app.news()).toContainText(/^\d+ followers have left/);
   await page.reload();
   await app.tap('Leave sample');
   await app.tap('Try sample data');

@@ -44,7 +44,7 @@ test('a swipe ignores, a swipe restores, and Undo takes back either', async ({ a
 
   await drag(app, 'star1', { right: -200 });
   await app.expectNames(['star2', 'star0']);
-  await app.tab('Ignored');
+  await app.tab(/^Ignored/);
   await app.expectNames(['star1']);
   await expect.poll(() => offsets(app)).toEqual([0]);
   await drag(app, 'star1', { right: 200 });

@@ -51,12 +51,7 @@ export default function ListsScreen(): ReactNode {
 
   const header = (
     <>
-      <ChipRow
-        scrolls
-        choices={choices}
-        current={kind}
-        onChange={(listTab) => dispatch(uiChanged({ listTab }))}
-      />
+      <ChipRow choices={choices} current={kind} onChange={(listTab) => dispatch(uiChanged({ listTab }))} />
       <AppText kind="note">{t(`about.${kind}`, { days: t('settings.days', { count: windowDays }) })}</AppText>
     </>
   );

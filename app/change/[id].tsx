@@ -54,12 +54,7 @@ function ChangePage({ change, wanted }: ChangePageProps): ReactNode {
       {done > 0 && <AppText>{t('change.done', { confirmed: doneConfirmed, done })}</AppText>}
       {choices.length > 0 && (
         <>
-          <ChipRow
-            scrolls
-            choices={choices}
-            current={part}
-            onChange={(value) => router.setParams({ part: value })}
-          />
+          <ChipRow choices={choices} current={part} onChange={(value) => router.setParams({ part: value })} />
           <AppText kind="note">{t(`about.${part}`)}</AppText>
         </>
       )}

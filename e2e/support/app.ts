@@ -28,6 +28,10 @@ export class App {
   row = (name) => this.rows().filter({ has: this.page.getByText(name, { exact: true }) });
   menu = (label) => this.page.getByRole('button', { name: label }).and(this.inFront()).click();
 
+  choose = (label) => this.control('radio', label).click();
+  chart = () => this.page.getByRole('img', { name: new RegExp(`^${this.texts.chart.title}`) });
+  news = () => this.button(/Since \w{3}.\d/);
+
   /** `pick` is a path, or files as `{ name, bytes }`. */
   async pick(pick, button = this.texts.common.openExport) {
     const chooser = this.page.waitForEvent('filechooser');
@@ -45,9 +49,14 @@ export class App {
     await this.at(this.texts.tabs.home);
   }
 
+  /** Each is an All time export, and the user says so if asked. */
   async import(...picks) {
     for (const pick of picks) {
       await this.pick(pick);
+      await this.button(this.texts.common.save).waitFor();
+      for (const answer of await this.control('radio', this.texts.question.allTime).all()) {
+        await answer.click();
+      }
       await this.save();
     }
   }
@@ -59,7 +68,7 @@ export class App {
 
   async list(title) {
     await this.tab(this.texts.tabs.lists);
-    await this.tab(title);
+    await this.tab(new RegExp(`^${title}`));
   }
 
   /** The list recycles its rows, so their order on the screen is not their order in the page. */
@@ -96,6 +105,11 @@ export class App {
     await action();
     const download = await started;
     return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+  }
+
+  async share(format) {
+    const { bytes } = await this.download(() => this.tap('Share list').then(() => this.answer(format)));
+    return bytes.toString();
   }
 
   async restore(file, password) {

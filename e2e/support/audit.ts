@@ -25,15 +25,14 @@ function layoutFaults() {
       (element) =>
         element.checkVisibility({ opacityProperty: true }) && !element.closest('[aria-hidden=true], [inert]'),
     );
-  const small = shown('[role=button], [role=tab], [role=switch], input').filter((control) => {
+  const small = shown('[role=button], [role=tab], [role=switch], [role=radio], input').filter((control) => {
     const { offsetWidth, offsetHeight } = control;
     return offsetWidth < 44 || offsetHeight < 44;
   });
   const clipped = shown('[dir=auto]').filter((text) => {
     const { left, right } = text.getBoundingClientRect();
     return (
-      left < -1 ||
-      right > innerWidth + 1 ||
+      (!text.closest('[data-testid=chip-row]') && (left < -1 || right > innerWidth + 1)) ||
       (text.tagName !== 'INPUT' && text.scrollWidth > text.clientWidth + 1)
     );
   });

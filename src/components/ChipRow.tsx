@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { palette } from '../theme/palette';
@@ -13,35 +13,33 @@ type ChipRowProps<T> = {
   choices: ChipChoice<T>[];
   current: T;
   onChange: (value: T) => void;
-  /** The chips stay in one row that scrolls, instead of wrapping. */
-  scrolls?: boolean;
 };
 
 /** How much of the chip before the chosen one stays in view. */
 const PEEK = 48;
 
-export function ChipRow<T extends string>({
-  choices,
-  current,
-  onChange,
-  scrolls,
-}: ChipRowProps<T>): ReactNode {
+export function ChipRow<T extends string>({ choices, current, onChange }: ChipRowProps<T>): ReactNode {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const offsets = useRef(new Map<T, number>());
+  const [offsets, setOffsets] = useState<Partial<Record<T, number>>>({});
+  const currentOffset = offsets[current] ?? 0;
 
   useEffect(() => {
-    scroller.current?.scrollTo({ x: Math.max(0, (offsets.current.get(current) ?? 0) - PEEK) });
-  }, [current]);
+    scroller.current?.scrollTo({ x: Math.max(0, currentOffset - PEEK) });
+  }, [currentOffset]);
+
+  function noteOffset(value: T, offset: number): void {
+    setOffsets((before) => ({ ...before, [value]: offset }));
+  }
 
   const chips = (
-    <View role="tablist" style={[styles.row, scrolls ? shared.inset : styles.wrapping]}>
+    <View role="tablist" style={[styles.row, shared.inset]}>
       {choices.map(({ value, label, count }) => (
         <Tappable
           key={value}
           role="tab"
           aria-selected={value === current}
           onPress={() => onChange(value)}
-          onLayout={({ nativeEvent }) => offsets.current.set(value, nativeEvent.layout.x)}
+          onLayout={({ nativeEvent }) => noteOffset(value, nativeEvent.layout.x)}
           style={styles.target}
         >
           <View style={[styles.chip, value === current && styles.current]}>
@@ -56,10 +54,6 @@ export function ChipRow<T extends string>({
       ))}
     </View>
   );
-
-  if (!scrolls) {
-    return chips;
-  }
 
   return (
     <ScrollView
@@ -77,8 +71,7 @@ export function ChipRow<T extends string>({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -MARGIN },
   row: { flexDirection: 'row', columnGap: 8 },
-  wrapping: { flexWrap: 'wrap' },
-  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
+  target: { justifyContent: 'center', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

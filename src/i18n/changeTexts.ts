@@ -22,7 +22,7 @@ export function changeSummary(texts: Texts, change: Change): string {
   const figures = followerParts(change).map(
     (part) => `${t(`parts.${part}`)}:\u00a0${partCount(texts, change, part)}`,
   );
-  return figures.join(' · ') || t(change.checked === null ? 'change.nothing' : 'change.nothingKnown');
+  return figures.join('\u00a0· ') || t(change.checked === null ? 'change.nothing' : 'change.nothingKnown');
 }
 
 /** Null if every follower could be checked. */

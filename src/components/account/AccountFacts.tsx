@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { useTexts } from '../../hooks/useTexts';
 import { reasonText, spanText } from '../../i18n/phrases';
 import type { AccountDetail, FollowDetail } from '../../storage/queries/accountDetail';
+import { shared } from '../../theme/shared';
+import { AppText } from '../AppText';
 import { FactRow } from '../FactRow';
 
 type AccountFactsProps = { account: AccountDetail };
@@ -23,21 +25,23 @@ export function AccountFacts({ account }: AccountFactsProps): ReactNode {
     );
   }
 
-  function whyNote(): string | undefined {
-    if (loss?.reason === 'goneFromBoth' || loss?.reason === 'goneFromBothOrUnfollowed') {
-      return `${reasonText(texts, loss)}. ${t(`sections.${loss.reason}.note`)}`;
-    }
-
-    return (loss && reasonText(texts, loss)) ?? undefined;
-  }
+  const why = loss && reasonText(texts, loss);
+  const reason = loss?.reason;
+  const causes =
+    (reason === 'goneFromBoth' || reason === 'goneFromBothOrUnfollowed') && t(`sections.${reason}.note`);
 
   return (
     <View>
       {theirs && sinceRow(t(theirs.end ? 'account.followedYouSince' : 'account.followsYouSince'), theirs)}
       {theirs?.end && (
-        <FactRow label={t(loss ? 'flags.left' : 'rows.leftOrRenamed')} note={whyNote()}>
-          {spanText(texts, theirs.end)}
-        </FactRow>
+        <FactRow label={t(loss ? 'flags.left' : 'rows.leftOrRenamed')}>{spanText(texts, theirs.end)}</FactRow>
+      )}
+      {why && (
+        <View style={shared.ruled}>
+          <AppText color="mutedInk">{t('account.known')}</AppText>
+          <AppText kind="row">{why}</AppText>
+          {causes && <AppText kind="note">{causes}</AppText>}
+        </View>
       )}
       {mine?.end === null && sinceRow(t('account.youFollowSince'), mine)}
       {formerNames.map(({ name, lastSeenAt, inferred }) => (

@@ -71,9 +71,11 @@ export function NewsCard({ change, leavers, leftEarlier }: NewsCardProps): React
                 </View>
               ))}
             </View>
-            <AppText kind="chip" style={shared.fill}>
-              {unnamed > 0 ? t('news.andMore', { names, more: unnamed }) : names}
-            </AppText>
+            <View style={shared.fill}>
+              <AppText kind="chip">
+                {unnamed > 0 ? t('news.andMore', { names, more: unnamed }) : names}
+              </AppText>
+            </View>
           </View>
         )}
 
