@@ -50,12 +50,22 @@ export function searchText(search: string): string {
   return search.trim().replace(/^@/, '').toLowerCase();
 }
 
+const FITS = '(instr(name, ?) OR instr(former_names, ?))';
+
 /** The query from FROM onwards, with its parameters. */
 function sourceOf({ events, where }: SelectionSql, text: string): { source: string; params: string[] } {
-  // CROSS JOIN makes SQLite start from the events, which their index narrows down.
-  const tables = events ? `${events} e CROSS JOIN accounts a ON a.id = e.account_id` : 'accounts a';
-  const fits = text ? ' AND (instr(a.name, ?) OR instr(a.former_names, ?))' : '';
-  return { source: `${tables} WHERE ${where}${fits}`, params: text ? [text, text] : [] };
+  const params = text ? [text, text] : [];
+
+  if (!events) {
+    return { source: `accounts a WHERE ${where} AND ${text ? FITS : 1}`, params };
+  }
+
+  // The LEFT JOIN makes SQLite start from the events, and leave out the accounts where it only counts.
+  // One letter soon fills a page. For more, a pass over all names beats looking up each event's, and the +
+  // keeps that pass a filter.
+  const fits = text.length > 1 ? `+e.account_id IN (SELECT id FROM accounts WHERE ${FITS})` : FITS;
+  const tables = `${events} e LEFT JOIN accounts a ON a.id = e.account_id`;
+  return { source: `${tables} WHERE ${text ? fits : 1} AND ${where}`, params };
 }
 
 export async function listAccounts(
@@ -129,17 +139,24 @@ export type ListPage = {
   counts: SectionCounts;
 };
 
+function countListed(accounts: ListedAccount[]): SectionCounts {
+  const counts: SectionCounts = {};
+
+  for (const { section } of accounts) {
+    counts[section] = (counts[section] ?? 0) + 1;
+  }
+
+  return counts;
+}
+
 export async function readListPage(
   sql: Sql,
   selection: Selection,
   options: Required<ListOptions>,
 ): Promise<ListPage> {
-  const { search } = options;
+  const { search, limit } = options;
   const accounts = await listAccounts(sql, selection, options);
-  return {
-    selection,
-    search,
-    accounts,
-    counts: accounts.length > 0 ? await countSections(sql, selection, search) : {},
-  };
+  const counts =
+    accounts.length < limit ? countListed(accounts) : await countSections(sql, selection, search);
+  return { selection, search, accounts, counts };
 }

@@ -1,4 +1,5 @@
 // Every list of accounts in the app. They only filter and order what src/history has concluded.
+// A + before `list` or `kind` keeps SQLite on one account's few rows, and off the index of all such rows.
 import { LOSS_GROUPS, type EventKind } from '../../history/events';
 import type { Relation } from '../../history/relation';
 import { LIST_ID } from '../bulk';
@@ -76,27 +77,38 @@ function followedAs(...relations: Relation[]): string {
 }
 
 function isLastEvent(condition: string): string {
-  // The + keeps SQLite on the account's few events, and off the index of all of that kind.
   return `NOT EXISTS (SELECT 1 FROM events later WHERE later.account_id = e.account_id AND +later.kind = e.kind
     AND (later.position, later.seq) > (e.position, e.seq) AND ${condition})`;
 }
 
-/** Gives rows of another table the columns of `events`. */
-function asEvents(
-  columns: { kind: string; position: string; since: string; span?: string[] },
-  source: string,
-): string {
-  const [after, by] = columns.span ?? ['NULL', 'NULL'];
-  return `(SELECT account_id, '${columns.kind}' AS kind, ${columns.position} AS position, ${columns.since} AS since,
-    ${after} AS span_after, ${by} AS span_by, NULL AS reason, NULL AS reason_at FROM ${source} GROUP BY account_id)`;
+const NO_REASON = 'NULL AS reason, NULL AS reason_at';
+
+function renamedSql(from: number, to: number): SelectionSql {
+  // Beside max(), SQLite takes the other columns from the same row: the account's latest rename.
+  const events = `(
+    SELECT account_id, 'renamed' AS kind, max(position) AS position, NULL AS since, ${NO_REASON},
+      ${dateOf('r.old_name_seen')} AS span_after, ${dateOf('r.position')} AS span_by
+    FROM renames r WHERE position BETWEEN ${from} AND ${to} GROUP BY account_id)`;
+  return { events, where: '1', order: 'e.position DESC, a.name' };
+}
+
+function gainedInSql(start: number, end: number): SelectionSql {
+  const isGain = `list = ${LIST_ID.followers} AND own_start`;
+
+  return {
+    events: `(
+      SELECT account_id, 'gained' AS kind, starts_at AS since, NULL AS span_after, NULL AS span_by, ${NO_REASON}
+      FROM follows WHERE ${isGain})`,
+    where: `e.since >= ${start} AND e.since < ${end}`,
+    once: `NOT EXISTS (
+      SELECT 1 FROM follows WHERE account_id = e.account_id AND +${isGain} AND starts_at > e.since AND starts_at < ${end})`,
+    order: 'e.since DESC',
+  };
 }
 
 function changeSql(part: ChangePart, from: number, to: number): SelectionSql {
   if (part === 'renamed') {
-    const span = [dateOf('r.old_name_seen'), dateOf('r.position')];
-    const source = `renames r WHERE position BETWEEN ${from} AND ${to}`;
-    const events = asEvents({ kind: 'renamed', position: 'max(position)', since: 'NULL', span }, source);
-    return { events, where: '1', order: 'e.position DESC, a.name' };
+    return renamedSql(from, to);
   }
 
   const selection = {
@@ -141,11 +153,11 @@ function doneSql(position: number, follow: string): SelectionSql {
   };
 }
 
-/** A + before `list` keeps SQLite on the account's own follows, and off the index of the whole list. */
 export function selectionSql(selection: Selection): SelectionSql {
   switch (selection.kind) {
     case 'everyone':
-      return { where: '1', order: 'a.name' };
+      // With the +, SQLite reads the table in one pass instead of a row at a time through the names' index.
+      return { where: '1', order: '+a.name' };
     case 'followers':
       return { where: 'a.follower_since IS NOT NULL', order: 'a.follower_since DESC' };
     case 'notFollowedBack':
@@ -184,12 +196,8 @@ export function selectionSql(selection: Selection): SelectionSql {
         selection.position,
         `${selection.position} BETWEEN first_seen AND coalesce(last_seen, ${selection.position})`,
       );
-    case 'gainedIn': {
-      const source = `follows WHERE list = ${LIST_ID.followers} AND own_start
-        AND starts_at >= ${Math.trunc(selection.start)} AND starts_at < ${Math.trunc(selection.end)}`;
-      const events = asEvents({ kind: 'gained', position: 'NULL', since: 'max(starts_at)' }, source);
-      return { events, where: '1', order: 'e.since DESC' };
-    }
+    case 'gainedIn':
+      return gainedInSql(Math.trunc(selection.start), Math.trunc(selection.end));
     default:
       return changeSql(selection.kind, Math.trunc(selection.from), Math.trunc(selection.to));
   }
