@@ -1,8 +1,10 @@
 import type { ListName } from '../exports/types';
 import type { Account, EndedFollow, Follow } from './types';
 
+export const DELETED_PREFIX = '__deleted__';
+
 export function isDeletedName(name: string): boolean {
-  return name.startsWith('__deleted__');
+  return name.startsWith(DELETED_PREFIX);
 }
 
 export function isListed(follow: Follow): boolean {

@@ -44,7 +44,10 @@ export class Ledger {
   private readonly bySecond = perList(() => new Index<number, Follow>());
   private unindexed: Follow[] = [];
 
-  constructor(private nextId: number = 1) {}
+  private created = 0;
+
+  /** Accounts with lower ids are stored ones. */
+  constructor(readonly firstNewId: number) {}
 
   /** Takes in a stored account. */
   load(account: Account): void {
@@ -67,7 +70,8 @@ export class Ledger {
   }
 
   create(name: string): Account {
-    const account: Account = { id: this.nextId++, name, follows: [], renames: NO_RENAMES, changed: true };
+    const id = this.firstNewId + this.created++;
+    const account: Account = { id, name, follows: [], renames: NO_RENAMES, changed: true };
     this.changed.push(account);
     this.byName.add(name, account);
     return account;

@@ -1,12 +1,13 @@
 // Derives the history from the record: all of it, or the step to the newest export alone.
 import { LISTS } from '../exports/types';
 import { judgeCoverage } from '../history/coverage';
-import { Ledger } from '../history/ledger';
+import type { Ledger } from '../history/ledger';
 import { changesEveryStanding } from '../history/relation';
 import { step } from '../history/step';
 import type { Delta, JudgedSnapshot } from '../history/types';
 import type { Sql } from '../storage/database';
-import { loadLedger } from '../storage/derived/readAccounts';
+import { emptyLedger, loadLedger } from '../storage/derived/readAccounts';
+import { insertUndisturbed } from '../storage/derived/undisturbed';
 import { clearDerived, saveLedger } from '../storage/derived/writeAccounts';
 import { reattachMarks } from '../storage/record/marks';
 import { readOwnActions } from '../storage/record/ownActions';
@@ -60,10 +61,8 @@ async function stepThrough(
 export async function advance(sql: Sql, delta: Delta, pace: Pace): Promise<void> {
   const snapshots = await readSnapshots(sql);
   const earlier = snapshots.slice(0, -1);
-  const previous = earlier.at(-1);
-  const everyFollowed =
-    previous !== undefined &&
-    changesEveryStanding(previous, judgeCoverage(snapshots[earlier.length], earlier));
+  const next = judgeCoverage(snapshots[earlier.length], earlier);
+  const everyFollowed = changesEveryStanding(earlier[earlier.length - 1], next);
 
   const ledger = await loadLedger(sql, delta, everyFollowed, pace.share(0, 0.1));
   await stepThrough(sql, ledger, snapshots, [delta], pace.share(0.1, 1));
@@ -73,8 +72,10 @@ export async function advance(sql: Sql, delta: Delta, pace: Pace): Promise<void>
 export async function replay(sql: Sql, pace: Pace): Promise<void> {
   await clearDerived(sql, pace);
   const snapshots = await readSnapshots(sql);
-  const deltas = await readDeltas(sql, snapshots.length, pace.share(0, 0.15));
-  await stepThrough(sql, new Ledger(), snapshots, deltas, pace.share(0.15, 1));
+  await insertUndisturbed(sql, snapshots[0]?.exportedAt ?? 0, pace.share(0, 0.4));
+
+  const deltas = await readDeltas(sql, snapshots.length, pace.share(0.4, 0.5));
+  await stepThrough(sql, await emptyLedger(sql), snapshots, deltas, pace.share(0.5, 1));
 }
 
 /** Derives everything from the record alone, the outlines too, which no other change affects. */

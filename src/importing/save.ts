@@ -68,10 +68,10 @@ async function carryOut(sql: Sql, inspection: Inspection, reviewed: Review, pace
 
   await dropUnexplaining(sql, lastActionId);
 
-  if (!storedAreUntouched || deltas.length > 1) {
-    await replay(sql, pace.share(0.25, 1));
-  } else if (deltas.length === 1) {
+  if (stored.length > 0 && storedAreUntouched && deltas.length === 1) {
     await advance(sql, deltas[0], pace.share(0.25, 1));
+  } else if (deltas.length > 0) {
+    await replay(sql, pace.share(0.25, 1));
   }
 }
 

@@ -2,7 +2,7 @@
 import { inBatches, type Pace } from '../utils/pace';
 import type { Sql, SqlValue } from './database';
 
-const ROWS_PER_CALL = 5000;
+export const ROWS_PER_CALL = 5000;
 
 export const LIST_ID = { followers: 0, following: 1 } as const;
 

@@ -12,7 +12,8 @@ type PaceOptions = { signal?: AbortSignal; onProgress?: (done: number) => void }
 
 export class Cancelled extends Error {}
 
-const LONGEST_STRETCH_MS = 30;
+/** On a phone each yield waits for a frame, so shorter stretches would make long work much slower. */
+const LONGEST_STRETCH_MS = 50;
 const BATCH_SIZE = 2500;
 
 export function createPace({ signal, onProgress }: PaceOptions = {}): Pace {

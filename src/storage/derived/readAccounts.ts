@@ -144,6 +144,10 @@ async function findTouched(sql: Sql, delta: Delta, pace: Pace): Promise<Set<numb
   return ids;
 }
 
+export async function emptyLedger(sql: Sql): Promise<Ledger> {
+  return new Ledger((await lastIdIn(sql, 'accounts')) + 1);
+}
+
 /**
  * A ledger with all that a step needs for this delta, and no more. With `everyFollowed`, each account that
  * the user follows is in it too, and will be written again.
@@ -154,13 +158,7 @@ export async function loadLedger(
   everyFollowed: boolean,
   pace: Pace,
 ): Promise<Ledger> {
-  const lastId = await lastIdIn(sql, 'accounts');
-  const ledger = new Ledger(lastId + 1);
-
-  if (lastId === 0) {
-    return ledger;
-  }
-
+  const ledger = await emptyLedger(sql);
   const followed = new Set(
     everyFollowed ? await selectIds(sql, 'id', 'accounts WHERE following_since IS NOT NULL') : [],
   );

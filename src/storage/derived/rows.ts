@@ -3,7 +3,7 @@ import { formerNames, isDeleted, latestIn, stands } from '../../history/account'
 import { hasOwnStart, startOf } from '../../history/arrivals';
 import { eventsOf, LOSS_GROUPS } from '../../history/events';
 import type { Standing } from '../../history/relation';
-import { Arrival, type Account, type Follow, type JudgedSnapshot } from '../../history/types';
+import { type Account, type Follow, type JudgedSnapshot } from '../../history/types';
 import { inOrder, LIST_ID } from '../bulk';
 import type { SqlValue } from '../database';
 
@@ -55,30 +55,6 @@ export const COLUMNS = {
     'possible_window',
   ),
 };
-
-/** The columns that a plain follower's short row fills. The others take their defaults. */
-export const PLAIN_COLUMNS = {
-  accounts: { id: '$0', name: '$1', follower_since: '$2' },
-  follows: { account_id: '$0', since: '$2', starts_at: '$2' },
-};
-
-/** Most accounts are followers from the first export to whom nothing has happened. Null for any other. */
-export function plainRow(account: Account, firstExportAt: number): Row | null {
-  const { id, name, follows, renames } = account;
-  const follow = follows[0];
-
-  const isPlain =
-    follows.length === 1 &&
-    follow.list === 'followers' &&
-    follow.firstSeen === 1 &&
-    follow.lastSeen === null &&
-    follow.arrival === Arrival.earlier &&
-    follow.since <= firstExportAt &&
-    follow.gaps.length + renames.length === 0 &&
-    !isDeleted(account);
-
-  return isPlain ? [id, name, follow.since] : null;
-}
 
 function standingSince(follow: Follow | undefined): number | null {
   return follow && stands(follow) ? follow.since : null;

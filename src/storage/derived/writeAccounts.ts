@@ -2,15 +2,13 @@ import type { Ledger } from '../../history/ledger';
 import { standingRule } from '../../history/relation';
 import type { Account, JudgedSnapshot } from '../../history/types';
 import { inBatches, type Pace } from '../../utils/pace';
-import { GIVEN, insertRows, lastIdIn } from '../bulk';
+import { GIVEN, insertRows } from '../bulk';
 import type { Sql } from '../database';
 import {
   accountRow,
   COLUMNS,
   eventRows,
   followRow,
-  PLAIN_COLUMNS,
-  plainRow,
   renameRows,
   type Row,
 } from './rows';
@@ -58,7 +56,7 @@ export async function saveLedger(
   pace: Pace,
 ): Promise<void> {
   const { changed, settled } = ledger;
-  const isRewrite = (await lastIdIn(sql, 'accounts')) > 0;
+  const isRewrite = changed.some(({ id }) => id < ledger.firstNewId);
   const standingOf = standingRule(snapshots);
 
   function addRows(account: Account, rows: Record<(typeof TABLES)[number], Row[]>): void {
@@ -75,25 +73,15 @@ export async function saveLedger(
 
   async function write(from: number, to: number): Promise<void> {
     const rows = { accounts: [], renames: [], follows: [], events: [] };
-    const plainRows: Row[] = [];
-    const firstExportAt = snapshots[0].exportedAt;
+    const accounts = changed.slice(from, to);
 
     if (isRewrite) {
-      await removeStored(sql, changed.slice(from, to), ledger);
+      await removeStored(sql, accounts, ledger);
     }
 
-    for (let i = from; i < to; i++) {
-      const plain = plainRow(changed[i], firstExportAt);
-
-      if (plain) {
-        plainRows.push(plain);
-      } else if (changed[i].follows.length > 0) {
-        addRows(changed[i], rows);
-      }
+    for (const account of accounts.filter(({ follows }) => follows.length > 0)) {
+      addRows(account, rows);
     }
-
-    await insertRows(sql, 'accounts', PLAIN_COLUMNS.accounts, plainRows);
-    await insertRows(sql, 'follows', PLAIN_COLUMNS.follows, plainRows);
 
     for (const table of TABLES) {
       await insertRows(sql, table, COLUMNS[table], rows[table]);

@@ -77,7 +77,7 @@ export async function compareWithRuns(
   return { position, delta, droppedIds };
 }
 
-/** The change that each of the `count` stored exports makes, oldest first. */
+/** The change that each of the `count` stored exports makes, oldest first, without the runs that are accounts already. */
 export async function readDeltas(sql: Sql, count: number, pace: Pace): Promise<Delta[]> {
   type Runs = {
     lists: number[];
@@ -101,7 +101,7 @@ export async function readDeltas(sql: Sql, count: number, pace: Pace): Promise<D
     const { lists, names, seconds, firsts, ends } = await selectColumns<Runs>(
       sql,
       columns,
-      `runs WHERE ${range}`,
+      `runs WHERE ${range} AND id NOT IN (SELECT id FROM accounts)`,
     );
 
     for (let i = 0; i < names.length; i++) {
