@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTexts } from '../../hooks/useTexts';
-import { spanText } from '../../i18n/accountNotes';
-import { latestStint, type AccountDetail, type Stint } from '../../storage/queries/accountDetail';
+import { reasonText, spanText } from '../../i18n/phrases';
+import type { AccountDetail, FollowDetail } from '../../storage/queries/accountDetail';
+import { shared } from '../../theme/shared';
+import { AppText } from '../AppText';
 import { FactRow } from '../FactRow';
 
 type AccountFactsProps = { account: AccountDetail };
@@ -11,38 +13,44 @@ type AccountFactsProps = { account: AccountDetail };
 export function AccountFacts({ account }: AccountFactsProps): ReactNode {
   const texts = useTexts();
   const { t, format } = texts;
-  const theirs = latestStint(account, 'followers');
-  const mine = latestStint(account, 'following');
-  const since = (stint: Stint): string =>
-    stint.since === null ? t('rows.undated') : format.date(stint.since);
+  const { theirs, mine, loss, formerNames } = account;
+
+  function sinceRow(label: string, { since, carriedFrom }: FollowDetail): ReactNode {
+    const note = carriedFrom === null ? undefined : t('account.carried', { date: format.date(carriedFrom) });
+
+    return (
+      <FactRow label={label} note={note}>
+        {since === null ? t('rows.undated') : format.date(since)}
+      </FactRow>
+    );
+  }
+
+  const why = loss && reasonText(texts, loss);
+  const reason = loss?.reason;
+  const causes =
+    (reason === 'goneFromBoth' || reason === 'goneFromBothOrUnfollowed') && t(`sections.${reason}.note`);
 
   return (
     <View>
-      {theirs && (
-        <FactRow
-          label={t(theirs.end ? 'account.followedYouSince' : 'account.followsYouSince')}
-          note={
-            theirs.carriedFrom === null
-              ? undefined
-              : t('account.carried', { date: format.date(theirs.carriedFrom) })
-          }
-        >
-          {since(theirs)}
-        </FactRow>
-      )}
+      {theirs && sinceRow(t(theirs.end ? 'account.followedYouSince' : 'account.followsYouSince'), theirs)}
       {theirs?.end && (
-        <FactRow label={t(theirs.end.unclear ? 'flags.leftOrRenamed' : 'flags.left')}>
-          {spanText(texts, theirs.end)}
-        </FactRow>
+        <FactRow label={t(loss ? 'flags.left' : 'rows.leftOrRenamed')}>{spanText(texts, theirs.end)}</FactRow>
       )}
-      {mine?.end === null && <FactRow label={t('account.youFollowSince')}>{since(mine)}</FactRow>}
-      {[...account.renames].reverse().map(({ from, after }, index) => (
+      {why && (
+        <View style={shared.ruled}>
+          <AppText color="mutedInk">{t('account.known')}</AppText>
+          <AppText kind="row">{why}</AppText>
+          {causes && <AppText kind="note">{causes}</AppText>}
+        </View>
+      )}
+      {mine?.end === null && sinceRow(t('account.youFollowSince'), mine)}
+      {formerNames.map(({ name, lastSeenAt, inferred }) => (
         <FactRow
-          key={index}
-          label={t('account.formerName')}
-          note={t('account.lastSeen', { date: format.date(after) })}
+          key={name}
+          label={t(inferred ? 'account.likelyFormerName' : 'account.formerName')}
+          note={t('account.lastSeen', { date: format.date(lastSeenAt) })}
         >
-          {from}
+          {name}
         </FactRow>
       ))}
     </View>
