@@ -76,6 +76,7 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
   function continueByName(follow: Follow, name: string, since: number): void {
     if (since !== UNDATED) {
       follow.since = since;
+      follow.arrival = follow.arrival === Arrival.undated ? Arrival.earlier : follow.arrival;
       ledger.noteSecond(follow);
     }
 

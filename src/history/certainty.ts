@@ -4,12 +4,12 @@ import type { JudgedSnapshot } from './types';
 export type Certainty = 'exact' | 'about' | 'atLeast';
 
 /** Of the follower count at an export. */
-export function followersCertainty({ complete, carried }: JudgedSnapshot): Certainty {
+export function followersCertainty({ complete, checked }: JudgedSnapshot): Certainty {
   if (!complete.followers) {
     return 'atLeast';
   }
 
-  return carried > 0 ? 'about' : 'exact';
+  return checked ? 'exact' : 'about';
 }
 
 /** Of the following count, of which the export itself lists `snapshot.following.count`. */

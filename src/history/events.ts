@@ -32,7 +32,7 @@ export const LOSS_GROUPS = [
 ] as const;
 type LossGroup = (typeof LOSS_GROUPS)[number];
 
-export type FollowEvent = Partial<DatedReason> & {
+type FollowEvent = Partial<DatedReason> & {
   kind: EventKind;
   position: number;
   span?: Span;

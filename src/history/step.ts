@@ -7,7 +7,7 @@ import type { Ledger } from './ledger';
 import { matchBySecond } from './matching';
 import type { Delta, JudgedSnapshot, Outline, OwnActions, Snapshot, Verdict } from './types';
 
-export type NextExport = { snapshot: Snapshot & { outline: Outline }; delta: Delta; ownActions: OwnActions };
+type NextExport = { snapshot: Snapshot & { outline: Outline }; delta: Delta; ownActions: OwnActions };
 
 async function unlistDropped(ledger: Ledger, { snapshot, delta }: NextExport, pace: Pace): Promise<void> {
   for (const list of LISTS) {

@@ -27,11 +27,7 @@ export function comparedIn({ start, end }: Period, snapshots: JudgedSnapshot[]):
   );
 }
 
-export function lossesIn(
-  period: Period,
-  snapshots: JudgedSnapshot[],
-  losses: ShownLosses[],
-): PeriodLosses | null {
+function lossesIn(period: Period, snapshots: JudgedSnapshot[], losses: ShownLosses[]): PeriodLosses | null {
   const compared = comparedIn(period, snapshots);
 
   if (compared.length === 0) {
@@ -66,7 +62,7 @@ export function trendRows(
 ): TrendRow[] {
   return periods.map((period, i) => {
     const { start, end } = period;
-    const lost = end > snapshots[0].exportedAt ? lossesIn(period, snapshots, losses) : null;
+    const lost = lossesIn(period, snapshots, losses);
     const gainedAtLeast = !gainsAreKnown(period, snapshots);
     const hasNet =
       lost !== null && !lost.atLeast && !gainedAtLeast && lost.after >= (periods[i - 1] ?? period).start;

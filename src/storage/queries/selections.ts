@@ -75,10 +75,10 @@ function followedAs(...relations: Relation[]): string {
   return `${IS_FOLLOWED} AND a.relation IN (${quoted(relations)})`;
 }
 
-function isLastEvent(condition: string): string {
+function isLastEvent(kinds: readonly EventKind[], condition: string = '1'): string {
   // The + keeps SQLite on the account's few events, and off the index of all of that kind.
-  return `NOT EXISTS (SELECT 1 FROM events later WHERE later.account_id = e.account_id AND +later.kind = e.kind
-    AND (later.position, later.seq) > (e.position, e.seq) AND ${condition})`;
+  return `NOT EXISTS (SELECT 1 FROM events later WHERE later.account_id = e.account_id
+    AND +later.kind IN (${quoted(kinds)}) AND (later.position, later.seq) > (e.position, e.seq) AND ${condition})`;
 }
 
 /** Gives rows of another table the columns of `events`. */
@@ -102,7 +102,7 @@ function changeSql(part: ChangePart, from: number, to: number): SelectionSql {
   const selection = {
     events: 'events',
     where: `e.kind IN (${quoted(CHANGE_PARTS[part])}) AND e.position BETWEEN ${from} AND ${to}`,
-    once: isLastEvent(`+later.position <= ${to}`),
+    once: isLastEvent(CHANGE_PARTS[part], `+later.position <= ${to}`),
   };
 
   if (from < to) {
@@ -170,7 +170,7 @@ export function selectionSql(selection: Selection): SelectionSql {
         events: `(SELECT e.* FROM accounts a CROSS JOIN events e ON e.account_id = a.id
           WHERE ${IS_FOLLOWED} AND a.you_still_follow)`,
         where: `+e.kind = ${quoted(['lost'])} AND NOT ${IS_IGNORED}`,
-        once: isLastEvent('1'),
+        once: isLastEvent(['lost']),
         order: 'e.position DESC, a.id',
       };
     case 'followUnfollow':

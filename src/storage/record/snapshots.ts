@@ -3,7 +3,7 @@ import type { Choices, JudgedSnapshot, Outline, Snapshot, Verdict } from '../../
 import type { Sql } from '../database';
 
 /** A snapshot without what is derived. */
-export type SnapshotRecord = Omit<Snapshot, keyof ExportFacts | 'position'> & { facts: ExportFacts };
+type SnapshotRecord = Omit<Snapshot, keyof ExportFacts | 'position'> & { facts: ExportFacts };
 
 type Row = Omit<SnapshotRecord, 'facts' | 'dateSet'> & {
   position: number;
