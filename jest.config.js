@@ -17,7 +17,7 @@ module.exports = {
   projects: [
     {
       displayName: 'core',
-      testMatch: ['<rootDir>/tests/core/*.test.ts'],
+      testMatch: ['<rootDir>/tests/core/**/*.test.ts'],
       transform: {
         '\\.[jt]s$': [
           require.resolve('babel-jest'),

@@ -1,12 +1,11 @@
 import { countHour } from '../../src/cleanup/hourlyLimit';
 import { readCleanup, recordDone } from '../../src/cleanup/queue';
-import { correctSnapshot, deleteSnapshot } from '../../src/importing/save';
+import { deleteSnapshot } from '../../src/importing/delete';
 import { setIgnored } from '../../src/storage/record/marks';
-import { readAccount } from '../../src/storage/queries/accountDetail';
-import { readOverview } from '../../src/storage/queries/overview';
 import { createPace } from '../../src/utils/pace';
 import { at, crowd, FOUR, on, ONE, T, THREE, TWO, U } from '../support/exports';
-import { add, databaseOf, idOf, names, NOW } from '../support/history';
+import { add, correct, databaseOf, idOf, names, NOW } from '../support/history';
+import { detailOf } from '../support/weekly';
 
 const MINUTE_MS = 60_000;
 
@@ -18,14 +17,13 @@ test('marks stay with their account through renames, older imports, deletions an
     ['c', () => add(db, on(THREE, {}, { c: U, twin: U, b: at('2026-03-15') }))],
     ['c', () => add(db, on(ONE, {}, { a: U, twin: U, extra: T }))],
     ['c', () => deleteSnapshot(db, 1, createPace())],
-    ['a', () => correctSnapshot(db, 3, { exportedAt: at(FOUR), allTime: false }, NOW, createPace())],
+    ['a', () => correct(db, 3, { exportedAt: at(FOUR) })],
     ['a', () => deleteSnapshot(db, 2, createPace())],
   ];
   for (const [name, change] of changes) {
     await change();
     expect(await names(db, 'ignored')).toEqual([name]);
-    const id = await idOf(db, name);
-    expect((await db.read((sql) => readAccount(sql, id, 30))).cleanedUpAt).toEqual([NOW]);
+    expect((await detailOf(db, name)).timeline[0]).toEqual({ kind: 'done', at: NOW });
   }
 });
 
@@ -37,15 +35,6 @@ test('a mark waits while its account is in no export, and passes to nobody else'
   expect(await names(db, 'ignored')).toEqual([]);
   await add(db, withStar);
   expect(await names(db, 'ignored')).toEqual(['star']);
-});
-
-test("Home's count leaves out the ignored, and counts only those who do not follow back", async () => {
-  const db = await databaseOf(on(ONE, {}, { star: U, other: T }));
-  for (const name of ['star', 'steady0']) {
-    await setIgnored(db, await idOf(db, name), true);
-  }
-  expect(await db.read(readOverview)).toMatchObject({ notFollowingBack: 1, ignored: 1, mutual: 30 });
-  expect(await names(db, 'cleanup')).toEqual(['other']);
 });
 
 test('clean-up counts a double tap once, and refuses the 51st until the first is over an hour old', async () => {
@@ -68,17 +57,4 @@ test('clean-up counts a double tap once, and refuses the 51st until the first is
     count: 50,
     unlocksAtMs: NOW * 1000 + 61 * MINUTE_MS + 1,
   });
-});
-
-test('Done is only intent: an account still followed in the next export returns', async () => {
-  const db = await databaseOf(on(ONE, {}, { kept: T, dropped: U }));
-  for (const name of ['kept', 'dropped']) {
-    await recordDone(db, await idOf(db, name), NOW * 1000);
-  }
-  expect([await names(db, 'cleanup'), await names(db, 'notFollowingBack')]).toEqual([
-    [],
-    ['dropped', 'kept'],
-  ]);
-  await add(db, on(TWO, {}, { kept: T }), { now: NOW + 60 });
-  expect(await names(db, 'cleanup')).toEqual(['kept']);
 });

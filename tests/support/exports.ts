@@ -41,6 +41,8 @@ export const picked = (pick) => pick.map(({ name, bytes }) => fileInMemory(name,
 export const [ONE, TWO, THREE, FOUR] = ['2026-03-04', '2026-03-11', '2026-03-18', '2026-03-25'];
 export const [T, U, V] = [at('2024-05-05'), at('2024-06-06'), at('2024-07-07')];
 export const STEADY = crowd('steady', 30);
+/** Thirty follows from 1 April 2025 to 16 January 2026: all that a range of the last year leaves. */
+export const RECENT = crowd('recent', 30, '2025-04-01', 10 * DAY);
 
 /** An export with these follows beside thirty mutuals who never change. */
 export const on = (day, followers = {}, following = {}) =>
