@@ -10,7 +10,7 @@ const OUTER_LAYERS = ['storage', 'platform', 'hooks', 'components', 'state'].map
 );
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results', '.stryker-tmp', 'reports'] },
   expo,
   // It cannot follow the re-exports of Expo's packages, and the type check does its job.
   { rules: { 'import/namespace': 'off' } },
