@@ -119,6 +119,11 @@ export async function addArrivals(ledger: Ledger, arrivals: Arrivals, pace: Pace
       ledger.touch(holder);
     }
 
+    // A follow that began before the previous export can make an earlier loss a follow-unfollow.
+    if (holder && since < (earlier.at(-1)?.exportedAt ?? UNDATED)) {
+      ledger.revise(holder);
+    }
+
     // `push` would reserve room for many follows in every account.
     follow.account.follows = holder ? holder.follows.concat(follow) : [follow];
     ledger.noteSecond(follow);

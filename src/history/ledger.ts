@@ -153,7 +153,9 @@ export class Ledger {
 
   /** Lists a follow again, which withdraws its end if it had one. */
   relist(follow: Follow, name: string, position: number): void {
-    const { endedBy, lastSeen, list } = follow;
+    const { lastSeen, list } = follow;
+    // An end that this same export gave it was never shown, and leaves no gap.
+    const endedBy = follow.endedBy === position ? null : follow.endedBy;
 
     // A carried follower's gap changes no answer, and a large account has very many.
     if (endedBy !== null || (list === 'following' && lastSeen !== position - 1)) {

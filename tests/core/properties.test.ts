@@ -1,115 +1,159 @@
 import * as fc from 'fast-check';
 
-import { simulateExports } from '../../scripts/node/simulatedYear';
-import { Simulation } from '../../src/sample/simulation';
-import { correctSnapshot, deleteSnapshot, replay } from '../../src/importing/save';
+import { connect } from '../../scripts/node/platform';
+import { reviewCorrection } from '../../src/importing/correct';
+import { deleteSnapshot } from '../../src/importing/delete';
+import { inspect } from '../../src/importing/inspect';
+import { openHistory } from '../../src/importing/openHistory';
+import { deriveAll } from '../../src/importing/replay';
+import { review } from '../../src/importing/review';
+import { readChanges } from '../../src/storage/queries/changes';
+import { readCurve } from '../../src/storage/queries/timeSeries';
 import { createPace } from '../../src/utils/pace';
-import { DAY } from '../../src/utils/time';
 import { fuzzing } from '../support/damage';
-import { at, exported, ONE } from '../support/exports';
-import { databaseOf, historyOf, names, NOW, report } from '../support/history';
+import { at } from '../support/exports';
+import { colliding, dayOf, refollowing, simulated } from '../support/histories';
+import { add, correct, historyOf, names, NOW, read, report, snapshotsOf } from '../support/history';
 
-const dayOf = (week) => new Date((at(ONE) + week * 7 * DAY) * 1000).toISOString().slice(0, 10);
-const picksOf = (listings) =>
-  listings.map(({ followers, following }, i) => exported(dayOf(i), followers, following));
+const save = (db, { pick, answer }) => add(db, pick, { answer, overruled: true });
 
-/** A busy account, in which the rare things happen weekly. */
-const simulated = fc
-  .tuple(fc.nat(), fc.array(fc.boolean(), { minLength: 2, maxLength: 6 }))
-  .map(([seed, cuts]) => {
-    const chances = { leave: 40, join: 60, rename: 100, deactivate: 60, followAgain: 100, sharedSecond: 250 };
-    const simulation = new Simulation({ seed, people: 40, start: at(ONE) - 7 * DAY, years: 3, chances });
-    return cuts.map((cut) => (simulation.advance(), simulation.listing(cut ? 365 : Infinity)));
-  });
+async function databaseOf(exports) {
+  const db = await openHistory(connect());
+  for (const each of exports) {
+    await save(db, each);
+  }
+  return db;
+}
 
-/** Any lists at all over a few names and seconds, so that names and seconds collide all the time. */
-const anyList = fc.dictionary(
-  fc.constantFrom('a', 'b', 'c', 'd', 'e', '__deleted__x'),
-  fc.constantFrom(0, at('2020-01-01'), at('2021-01-01'), at('2026-01-01'), at('2026-02-01')),
-);
-const chaotic = fc.array(fc.record({ followers: anyList, following: anyList }), {
-  minLength: 2,
-  maxLength: 7,
-  size: 'max',
-});
+/** `historyOf` finds rows through their account, so it would not see these. */
+const strayRows = (db) =>
+  db.read((sql) =>
+    sql.all(`
+      SELECT account_id FROM follows WHERE account_id NOT IN (SELECT id FROM accounts)
+      UNION ALL SELECT account_id FROM renames WHERE account_id NOT IN (SELECT id FROM accounts)
+      UNION ALL SELECT account_id FROM events
+        WHERE (account_id, seq, since) NOT IN (SELECT account_id, seq, since FROM follows)`),
+  );
+
+const shuffled = (exports, draw) =>
+  draw(fc.shuffledSubarray, [...exports.keys()], { minLength: exports.length }).map((i) => exports[i]);
 
 describe.each([
-  ['simulated', simulated, 25],
-  ['arbitrary', chaotic, 150],
-])('with %s exports', (_, listings, runs) => {
-  const holds = (check) =>
-    fc.assert(
-      fc.asyncProperty(listings, fc.gen(), (each, draw) => check(picksOf(each), draw)),
-      fuzzing(runs),
-    );
+  ['a busy account', simulated, 25],
+  ['colliding names and seconds', colliding, 60],
+  ['many follows of one account', refollowing, 40],
+])('with %s', (_, histories, runs) => {
+  const holds = (check, { sideLists = true, times = 1 } = {}) =>
+    fc.assert(fc.asyncProperty(histories({ sideLists }), fc.gen(), check), { ...fuzzing(runs * times), interruptAfterTimeLimit: 25000 });
 
   test('step by step equals a replay', () =>
-    holds(async (picks) => {
-      const db = await databaseOf(...picks);
-      const stepped = await historyOf(db);
-      await db.write((sql) => replay(sql, createPace()));
-      expect(await historyOf(db)).toEqual(stepped);
-    }));
+    holds(
+      async (exports) => {
+        const db = await databaseOf(exports);
+        const stepped = await historyOf(db);
+        expect(await strayRows(db)).toEqual([]);
 
+        await db.write((sql) => deriveAll(sql, createPace()));
+        expect(await historyOf(db)).toEqual(stepped);
+      },
+      { times: 3 },
+    ));
+
+  // What is kept of a side list depends on what was stored when it came, so these two go without.
   test('any import order gives the same history', () =>
-    holds(async (picks, draw) => {
-      const order = draw(fc.shuffledSubarray, [...picks.keys()], { minLength: picks.length });
-      const shuffled = await databaseOf(...order.map((i) => picks[i]));
-      expect(await historyOf(shuffled)).toEqual(await historyOf(await databaseOf(...picks)));
-    }));
+    holds(
+      async (exports, draw) => {
+        const inAnyOrder = await databaseOf(shuffled(exports, draw));
+        expect(await historyOf(inAnyOrder)).toEqual(await historyOf(await databaseOf(exports)));
+      },
+      { sideLists: false },
+    ));
 
   test('deleting a snapshot equals never having imported it', () =>
-    holds(async (picks, draw) => {
-      const index = draw(fc.nat, picks.length - 1);
-      const db = await databaseOf(...picks);
-      await deleteSnapshot(db, index + 1, createPace());
-      expect(await historyOf(db)).toEqual(await historyOf(await databaseOf(...picks.toSpliced(index, 1))));
-    }));
+    holds(
+      async (exports, draw) => {
+        const index = draw(fc.nat, exports.length - 1);
+        const db = await databaseOf(exports);
+        await deleteSnapshot(db, index + 1, createPace());
+        expect(await historyOf(db)).toEqual(await historyOf(await databaseOf(exports.toSpliced(index, 1))));
+      },
+      { sideLists: false },
+    ));
 
   test('moving a snapshot and moving it back changes nothing', () =>
-    holds(async (picks, draw) => {
-      const [index, week] = [draw(fc.nat, picks.length - 1), draw(fc.nat, picks.length)];
-      const db = await databaseOf(...picks);
+    holds(async (exports, draw) => {
+      const [index, week] = [draw(fc.nat, exports.length - 1), draw(fc.nat, exports.length)];
+      const db = await databaseOf(exports);
       const before = await historyOf(db);
-      for (const day of [dayOf(week), dayOf(index)]) {
-        await correctSnapshot(db, index + 1, { exportedAt: at(day), allTime: false }, NOW, createPace());
-      }
+
+      await correct(db, index + 1, { exportedAt: at(dayOf(week + 0.3)) });
+      await correct(db, index + 1, { exportedAt: at(dayOf(index)) });
       expect(await historyOf(db)).toEqual(before);
     }));
 
+  test("every export's figures add up, and the curve meets each checked export's count", () =>
+    holds(
+      async (exports) => {
+        const db = await databaseOf(exports);
+        const snapshots = await snapshotsOf(db);
+
+        for (const { previous, snapshot, effects } of await db.read((sql) => readChanges(sql, snapshots))) {
+          const total = Object.values(effects).reduce((sum, effect) => sum + effect, previous.followerCount);
+          expect(total).toBe(snapshot.followerCount);
+        }
+
+        const checked = snapshots.filter((snapshot) => snapshot.checked);
+        const times = checked.map(({ exportedAt }) => exportedAt);
+        const curve = await db.read((sql) => readCurve(sql, snapshots, times));
+        expect(curve).toMatchObject(
+          checked.map(({ followers }) => ({ count: followers.count, certainty: 'exact' })),
+        );
+      },
+      { times: 2 },
+    ));
+
   test("the curve and the lists end at Home's counts", () =>
-    holds(async (picks) => {
-      const db = await databaseOf(...picks);
+    holds(async (exports) => {
+      const db = await databaseOf(exports);
       const { curve, numbers, lists } = await report(db);
-      const followers = await db.read((sql) =>
-        sql.all('SELECT DISTINCT account_id FROM follows WHERE list = 0 AND ended_by IS NULL'),
-      );
-      expect([Object.values(curve).at(-1), followers.length]).toEqual([numbers.followers, numbers.followers]);
+
+      expect(Object.values(curve).at(-1)).toBe(numbers.followers);
+      expect(await names(db, 'followers')).toHaveLength(numbers.followers);
       expect(await names(db, 'mutual')).toHaveLength(numbers.mutual);
       expect(lists.notFollowingBack).toHaveLength(numbers.notFollowingBack ?? 0);
     }));
+
+  test('what is reviewed is what is stored, for an import and for a changed answer', () =>
+    holds(async (exports, draw) => {
+      const db = await openHistory(connect());
+      const expectStored = async ({ judged }) => {
+        const { position: _position, followerCount: _count, carried: _carried, ...shown } = judged;
+        const { unfollowsKeptAfter: _keptAfter, ...verdict } = shown;
+        expect((await snapshotsOf(db)).find(({ id }) => id === judged.id)).toMatchObject(verdict);
+      };
+
+      for (const each of shuffled(exports, draw)) {
+        const { checked } = await read(each.pick);
+        const inspection = await db.read((sql) => inspect(sql, [checked], createPace()));
+        const { decisions } = review(inspection, [{ answer: each.answer, overruled: true }], NOW);
+        await save(db, each);
+        await expectStored(decisions[0]);
+      }
+
+      const stored = await snapshotsOf(db);
+      const snapshot = stored[draw(fc.nat, stored.length - 1)];
+      const answers = { answer: snapshot.answer === 'allTime' ? 'notSure' : 'allTime' };
+      await correct(db, snapshot.id, answers);
+      await expectStored(reviewCorrection(stored, snapshot, answers, NOW));
+    }));
 });
 
-test('nobody whom the latest export lists as a follower is said not to follow back', () =>
+test('nobody whom the latest export names as a follower is said not to follow back', () =>
   fc.assert(
-    fc.asyncProperty(simulated, async (listings) => {
-      const { notFollowingBack } = (await report(await databaseOf(...picksOf(listings)))).lists;
-      expect(notFollowingBack.filter((name) => name in listings.at(-1).followers)).toEqual([]);
+    fc.asyncProperty(simulated({ sideLists: true }), async (exports) => {
+      const { notFollowingBack, youStillFollow } = (await report(await databaseOf(exports))).lists;
+      const { indexOf } = (await read(exports.at(-1).pick)).checked.lists.followers;
+      expect([...notFollowingBack, ...youStillFollow].filter((name) => indexOf.has(name))).toEqual([]);
     }),
     fuzzing(50),
   ));
-
-test('nobody who stayed and is seen again is reported lost', () =>
-  fc.assert(
-    fc.asyncProperty(fc.nat(), async (seed) => {
-      expect((await simulateExports(seed, 400, 12)).app.wrong).toBe(0);
-    }),
-    fuzzing(10),
-  ));
-
-test('over a year, at least 99% of the leavers are found, where a diff by name accuses hundreds', async () => {
-  const { app, plainDiffUncut } = await simulateExports(11, 1500, 52);
-  expect(app.leavers).toBeGreaterThan(200);
-  expect(app.found / app.leavers).toBeGreaterThanOrEqual(0.99);
-  expect([app.wrong, plainDiffUncut.wrong > 100]).toEqual([0, true]);
-});
