@@ -44,7 +44,7 @@ describe.each([
   ['many follows of one account', refollowing, 40],
 ])('with %s', (_, histories, runs) => {
   const holds = (check, { sideLists = true, times = 1 } = {}) =>
-    fc.assert(fc.asyncProperty(histories({ sideLists }), fc.gen(), check), { ...fuzzing(runs * times), interruptAfterTimeLimit: 25000 });
+    fc.assert(fc.asyncProperty(histories({ sideLists }), fc.gen(), check), fuzzing(runs * times));
 
   test('step by step equals a replay', () =>
     holds(

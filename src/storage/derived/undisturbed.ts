@@ -22,8 +22,12 @@ export async function insertUndisturbed(sql: Sql, firstExportAt: number, pace: P
       WHERE ${range} AND list = ${LIST_ID.followers} AND (first_position > 1 OR end_position IS NOT NULL)`),
   );
 
-  await inIdRanges(sql, 'runs', pace.share(0.2, 1), (range) =>
-    sql.exec(`
+  await inIdRanges(
+    sql,
+    'runs',
+    pace.share(0.2, 1),
+    (range) =>
+      sql.exec(`
       INSERT INTO accounts (id, name, follower_since) SELECT id, name, since FROM runs
       WHERE ${range} AND name NOT IN other_names AND since NOT IN other_seconds;
       INSERT INTO follows (account_id, since, starts_at)

@@ -4,14 +4,7 @@ import type { Account, JudgedSnapshot } from '../../history/types';
 import { inBatches, type Pace } from '../../utils/pace';
 import { GIVEN, insertRows } from '../bulk';
 import type { Sql } from '../database';
-import {
-  accountRow,
-  COLUMNS,
-  eventRows,
-  followRow,
-  renameRows,
-  type Row,
-} from './rows';
+import { accountRow, COLUMNS, eventRows, followRow, renameRows, type Row } from './rows';
 
 const TABLES = ['accounts', 'renames', 'follows', 'events'] as const;
 
