@@ -38,7 +38,7 @@ function nameInLink(href: string): string {
 /** The labels are in the account's language, and the username comes last. */
 function nameInLabels(labels: Entry['label_values']): string | undefined {
   const username = labels?.find(({ label }) => label === 'Username') ?? labels?.at(-1);
-  return username?.value?.trim();
+  return username?.label === 'Name' || username?.label === 'URL' ? undefined : username?.value?.trim();
 }
 
 /** Adds the readable entries to the list, and returns how many were malformed. */

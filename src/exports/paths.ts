@@ -18,6 +18,10 @@ const COPY_PREFIX = new RegExp(`^(?:${COPY}(?: \\(\\d+\\))?(?: (?:of|von|de|di|p
 const COPY_SUFFIX = new RegExp(` ?\\(\\d+\\)|[ -]\\d+|[ _–—-]+\\(?${COPY}\\)?`, 'g');
 const ADDED_ENDING = /(\.json|\.html?)(?:\.json|\.txt)+$/;
 
+// A list that was renamed, and one that has lost or changed its ending.
+const OTHER_NAME = /^(?!\._|.*hashtags).*follow(ers|ing).*\.(json|txt)$/i;
+const OTHER_ENDING = /^(followers_\d+|following)(\.json\.(?!zip$)\w+)?$/;
+
 /** Threads and Facebook keep files of the same names in these folders. */
 const OTHER_FOLDER = /(^|\/)(__macosx\/.*|threads|connections\/followers|friends_and_followers)$/;
 const FACEBOOK = /(^|\/)facebook-|your_facebook_activity|connections\/(followers|friends)\/|friends_and_/i;
@@ -50,9 +54,9 @@ export function parseListPath(path: string): ListPath | null {
   return side && { list: side[1] ? 'unfollowed' : 'blocked', part: 1, html: false, folder, baseName };
 }
 
-/** A picked file that seems to be one of the two lists, under a name that does not say which part it is. */
+/** A picked file that seems to be one of the two lists, under a name that does not say so for certain. */
 export function isRenamedList(fileName: string): boolean {
-  return /^(?!\._|.*hashtags).*follow(ers|ing).*\.(json|txt)$/i.test(fileName);
+  return OTHER_NAME.test(fileName) || OTHER_ENDING.test(withoutCopyMarks(fileName));
 }
 
 /** A quick filter for a large directory. A list's path passes even with one byte damaged. */
