@@ -69,6 +69,24 @@ export function nextFollow(follow: Follow): Follow | undefined {
   return follows.slice(follows.lastIndexOf(follow) + 1).find((other) => other.list === follow.list);
 }
 
+/** Past follows that no rule reads or changes unless it revises the account, so that a step can do without. */
+export function settledFollows(account: Account): Follow[] {
+  const { follows } = account;
+
+  if (follows.length < 2 || follows.some(({ name }) => isDeletedName(name))) {
+    return [];
+  }
+
+  const theirs = latestIn(account, 'followers');
+  const mine = latestIn(account, 'following');
+  const lastSeen = theirs?.lastSeen ?? Infinity;
+
+  // A follow of the user's that outlasted theirs still helps to explain why they are gone.
+  return follows.filter(
+    (follow) => follow !== theirs && follow !== mine && hasEnded(follow) && follow.endedBy <= lastSeen,
+  );
+}
+
 /** Latest first, and without the name that it has again now. */
 export function formerNames({ name, renames }: Account): string[] {
   return [...new Set(renames.map((rename) => rename.from).reverse())].filter((former) => former !== name);

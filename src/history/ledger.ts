@@ -36,8 +36,8 @@ export class Ledger {
   readonly changed: Account[] = [];
   /** Follows that the latest export does not list and that have not ended. */
   readonly missing = perList(() => new Set<Follow>());
-  /** Stored follows that later ones have replaced, and that need not be written again. */
-  readonly settled = new Set<Follow>();
+  /** An account that came without its settled follows was revised, so the step's outcome is void. */
+  needsSettled = false;
 
   // Both indexes only grow, so what they hold is checked on use.
   private readonly byName = new Index<string, Account>();
@@ -51,7 +51,6 @@ export class Ledger {
 
   /** Takes in a stored account. */
   load(account: Account): void {
-    const latest = [latestIn(account, 'followers'), latestIn(account, 'following')];
     this.indexName(account, account.name);
 
     for (const follow of account.follows) {
@@ -61,9 +60,7 @@ export class Ledger {
         this.indexName(account, follow.name);
       }
 
-      if (!latest.includes(follow)) {
-        this.settled.add(follow);
-      } else if (!isListed(follow) && follow.endedBy === null) {
+      if (!isListed(follow) && follow.endedBy === null) {
         this.missing[follow.list].add(follow);
       }
     }
@@ -89,10 +86,7 @@ export class Ledger {
   /** Something in the account's past has changed. */
   revise(account: Account): void {
     this.touch(account);
-
-    for (const follow of account.follows) {
-      this.settled.delete(follow);
-    }
+    this.needsSettled ||= account.loadedSeqs !== undefined;
   }
 
   indexName(account: Account, name: string): void {

@@ -128,6 +128,8 @@ export type Account = {
   /** Oldest first. */
   follows: Follow[];
   renames: readonly Rename[];
+  /** Set while its settled follows are left out: the place among all of each follow that was loaded. */
+  loadedSeqs?: number[];
   /** It differs from what is stored. */
   changed: boolean;
 };

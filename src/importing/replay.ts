@@ -22,17 +22,16 @@ function sizeOf(delta: Delta): number {
   );
 }
 
-/** Steps through the last of the snapshots, one for each delta, and stores the outcome. */
+/** Steps through the last of the snapshots, one for each delta, and returns them all with their verdicts. */
 async function stepThrough(
   sql: Sql,
   ledger: Ledger,
   snapshots: JudgedSnapshot[],
   deltas: Delta[],
   pace: Pace,
-): Promise<void> {
+): Promise<JudgedSnapshot[]> {
   const judged = snapshots.slice(0, snapshots.length - deltas.length);
   const total = deltas.reduce((sum, delta) => sum + sizeOf(delta), 0);
-  const stepping = pace.share(0, 0.35);
   let done = 0;
 
   for (const delta of deltas) {
@@ -42,7 +41,7 @@ async function stepThrough(
       ledger,
       judged,
       next,
-      stepping.share(done / total, (done + sizeOf(delta)) / total),
+      pace.share(done / total, (done + sizeOf(delta)) / total),
     );
 
     await writeVerdict(sql, snapshot.id, verdict);
@@ -50,7 +49,11 @@ async function stepThrough(
     done += sizeOf(delta);
   }
 
-  await saveLedger(sql, ledger, judged, pace.share(0.35, 0.98));
+  return judged;
+}
+
+async function store(sql: Sql, ledger: Ledger, judged: JudgedSnapshot[], pace: Pace): Promise<void> {
+  await saveLedger(sql, ledger, judged, pace.share(0, 0.98));
   await reattachMarks(sql, pace.share(0.98, 1));
 
   // The last chance to cancel before the commit.
@@ -64,8 +67,15 @@ export async function advance(sql: Sql, delta: Delta, pace: Pace): Promise<void>
   const next = judgeCoverage(snapshots[earlier.length], earlier);
   const everyFollowed = changesEveryStanding(earlier[earlier.length - 1], next);
 
-  const ledger = await loadLedger(sql, delta, everyFollowed, pace.share(0, 0.1));
-  await stepThrough(sql, ledger, snapshots, [delta], pace.share(0.1, 1));
+  // The recent follows nearly always do, so an import takes no longer as an account's past grows.
+  for (const depth of ['recent', 'whole'] as const) {
+    const ledger = await loadLedger(sql, delta, { everyFollowed, depth }, pace.share(0, 0.1));
+    const judged = await stepThrough(sql, ledger, snapshots, [delta], pace.share(0.1, 0.4));
+
+    if (!ledger.needsSettled) {
+      return store(sql, ledger, judged, pace.share(0.4, 1));
+    }
+  }
 }
 
 /** Rebuilds the accounts and the verdicts. */
@@ -75,7 +85,9 @@ export async function replay(sql: Sql, pace: Pace): Promise<void> {
   await insertUndisturbed(sql, snapshots[0]?.exportedAt ?? 0, pace.share(0, 0.4));
 
   const deltas = await readDeltas(sql, snapshots.length, pace.share(0.4, 0.5));
-  await stepThrough(sql, await emptyLedger(sql), snapshots, deltas, pace.share(0.5, 1));
+  const ledger = await emptyLedger(sql);
+  const judged = await stepThrough(sql, ledger, snapshots, deltas, pace.share(0.5, 0.7));
+  await store(sql, ledger, judged, pace.share(0.7, 1));
 }
 
 /** Derives everything from the record alone, the outlines too, which no other change affects. */

@@ -4,6 +4,9 @@ import type { Sql, SqlValue } from './database';
 
 export const ROWS_PER_CALL = 5000;
 
+/** An error ends the whole transaction anyway, so SQLite need keep no journal to undo the one statement. */
+export const INSERT = 'INSERT OR FAIL INTO';
+
 export const LIST_ID = { followers: 0, following: 1 } as const;
 
 /** Follows a column, and takes a JSON array of its values as the parameter. */
@@ -23,7 +26,7 @@ export async function insertRows(
   const values = Object.values(columns)
     .join()
     .replace(/\$(\d+)/g, 'value->>$1');
-  const statement = `INSERT INTO ${table} (${Object.keys(columns).join()}) SELECT ${values} FROM jsonb_each(?)`;
+  const statement = `${INSERT} ${table} (${Object.keys(columns).join()}) SELECT ${values} FROM jsonb_each(?)`;
   await sql.run(statement, [JSON.stringify(rows)]);
 }
 

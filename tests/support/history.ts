@@ -49,7 +49,7 @@ export async function idOf(db, name) {
 
 const OF_ACCOUNT = {
   follows: `list, since, listed_as, starts_at, own_start, arrival, first_seen, last_seen, ended_by, unclear,
-    gaps, explanation`,
+    gaps, explanation, settled, seq`,
   renames: 'position, old_name, new_name, old_name_seen, inferred',
   events: `position, kind, since, span_after, span_by, reason, reason_at, loss_group, certain_window,
     possible_window`,

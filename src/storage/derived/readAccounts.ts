@@ -9,7 +9,7 @@ import type { Sql, SqlValue } from '../database';
 
 type Columns<Row> = { [Key in keyof Row]: Row[Key][] };
 
-type FollowRow = Record<'accountId' | 'list' | 'since' | 'firstSeen' | 'unclear', number> &
+type FollowRow = Record<'accountId' | 'seq' | 'list' | 'since' | 'firstSeen' | 'unclear', number> &
   Record<'lastSeen' | 'endedBy', number | null> &
   Record<'listedAs' | 'gaps' | 'explanation', string | null> & { arrival: ArrivalKind };
 
@@ -18,6 +18,7 @@ type RenameRow = Record<'accountId' | 'oldNameSeen' | 'position' | 'inferred', n
 
 const FOLLOW_COLUMNS: Record<keyof FollowRow, string> = {
   accountId: 'account_id',
+  seq: 'seq',
   list: 'list',
   since: 'since',
   listedAs: 'listed_as',
@@ -39,19 +40,37 @@ const RENAME_COLUMNS: Record<keyof RenameRow, string> = {
   inferred: 'inferred',
 };
 
-function inSequence(table: string): string {
-  return `(SELECT * FROM ${table} WHERE account_id ${GIVEN} ORDER BY account_id, seq)`;
+/** Whether accounts are read with their settled follows. */
+type Depth = 'whole' | 'recent';
+
+function inSequence(table: string, condition: string = 'TRUE'): string {
+  return `(SELECT * FROM ${table} WHERE account_id ${GIVEN} AND ${condition} ORDER BY account_id, seq)`;
 }
 
-async function addFollows(sql: Sql, accounts: Map<number, Account>, given: SqlValue[]): Promise<void> {
-  const rows = await selectColumns<Columns<FollowRow>>(sql, FOLLOW_COLUMNS, inSequence('follows'), given);
+async function addFollows(
+  sql: Sql,
+  accounts: Map<number, Account>,
+  given: SqlValue[],
+  depth: Depth,
+): Promise<void> {
+  const source = depth === 'whole' ? inSequence('follows') : inSequence('follows', 'NOT settled');
+  const rows = await selectColumns<Columns<FollowRow>>(sql, FOLLOW_COLUMNS, source, given);
 
   rows.accountId.forEach((id, i) => {
     const account = accounts.get(id);
     const gaps = rows.gaps[i];
     const explanation = rows.explanation[i];
 
-    account?.follows.push({
+    if (!account) {
+      return;
+    }
+
+    // A jump in `seq` shows that some were left out.
+    if (rows.seq[i] > account.follows.length) {
+      account.loadedSeqs = rows.seq.slice(i - account.follows.length, i + 1);
+    }
+
+    account.follows.push({
       account,
       list: LISTS[rows.list[i]],
       since: rows.since[i],
@@ -85,7 +104,7 @@ async function addRenames(sql: Sql, accounts: Map<number, Account>, given: SqlVa
   });
 }
 
-export async function readAccounts(sql: Sql, ids: number[]): Promise<Account[]> {
+export async function readAccounts(sql: Sql, ids: number[], depth: Depth = 'whole'): Promise<Account[]> {
   const given = [JSON.stringify(ids)];
   const source = `accounts WHERE id ${GIVEN}`;
   const rows = await selectColumns<{ id: number[]; name: string[] }>(
@@ -99,7 +118,7 @@ export async function readAccounts(sql: Sql, ids: number[]): Promise<Account[]> 
   rows.id.forEach((id, i) =>
     accounts.set(id, { id, name: rows.name[i], follows: [], renames: [], changed: false }),
   );
-  await addFollows(sql, accounts, given);
+  await addFollows(sql, accounts, given, depth);
   await addRenames(sql, accounts, given);
   return [...accounts.values()];
 }
@@ -109,39 +128,40 @@ async function selectIds(sql: Sql, column: string, source: string, values?: SqlV
   return (await selectColumns<{ ids: number[] }>(sql, { ids: column }, source, given)).ids;
 }
 
-/** The accounts that share a name or a second with the delta, and those with a carried follow. */
-async function findTouched(sql: Sql, delta: Delta, pace: Pace): Promise<Set<number>> {
-  const ids = new Set(
+/** The accounts that share a name with the delta, and those with a carried follow. */
+async function findByName(sql: Sql, delta: Delta, pace: Pace): Promise<number[]> {
+  const found = [
     await selectIds(sql, 'account_id', 'follows WHERE last_seen IS NOT NULL AND ended_by IS NULL'),
-  );
+  ];
 
-  async function collect(column: string, source: string, values: SqlValue[]): Promise<void> {
-    (await selectIds(sql, column, source, values)).forEach((id) => ids.add(id));
-    await pace.rest();
-  }
-
-  for (const list of LISTS) {
-    const { dropped, added } = delta[list];
-
-    for (const { names } of [dropped, added]) {
-      await inCalls(names.length, pace, async (from, to) => {
-        await collect('id', `accounts WHERE name ${GIVEN}`, names.slice(from, to));
-        await collect('account_id', `follows WHERE listed_as ${GIVEN}`, names.slice(from, to));
-      });
-    }
-
-    await inCalls(added.seconds.length, pace, async (from, to) => {
-      const seconds = added.seconds.slice(from, to);
-      await collect('account_id', `follows WHERE list = ${LIST_ID[list]} AND starts_at ${GIVEN}`, seconds);
-      await collect(
-        'account_id',
-        `follows WHERE since <> starts_at AND since ${GIVEN}`,
-        seconds.filter(Boolean),
-      );
+  for (const { names } of LISTS.flatMap((list) => [delta[list].dropped, delta[list].added])) {
+    await inCalls(names.length, pace, async (from, to) => {
+      const batch = names.slice(from, to);
+      found.push(await selectIds(sql, 'id', `accounts WHERE name ${GIVEN}`, batch));
+      found.push(await selectIds(sql, 'account_id', `follows WHERE listed_as ${GIVEN}`, batch));
     });
   }
 
-  return ids;
+  return found.flat();
+}
+
+/** The accounts that ever had a follow at the second of an added pair. */
+async function findBySecond(sql: Sql, delta: Delta, pace: Pace): Promise<number[]> {
+  const found: number[][] = [];
+
+  for (const list of LISTS) {
+    const { seconds } = delta[list].added;
+    const startingThere = `follows WHERE list = ${LIST_ID[list]} AND starts_at ${GIVEN}`;
+    const startingElsewhere = `follows WHERE since <> starts_at AND since ${GIVEN}`;
+
+    await inCalls(seconds.length, pace, async (from, to) => {
+      const batch = seconds.slice(from, to);
+      found.push(await selectIds(sql, 'account_id', startingThere, batch));
+      found.push(await selectIds(sql, 'account_id', startingElsewhere, batch.filter(Boolean)));
+    });
+  }
+
+  return found.flat();
 }
 
 export async function emptyLedger(sql: Sql): Promise<Ledger> {
@@ -150,29 +170,38 @@ export async function emptyLedger(sql: Sql): Promise<Ledger> {
 
 /**
  * A ledger with all that a step needs for this delta, and no more. With `everyFollowed`, each account that
- * the user follows is in it too, and will be written again.
+ * the user follows is in it too, and will be written again. An account that shares a second is always whole.
  */
 export async function loadLedger(
   sql: Sql,
   delta: Delta,
-  everyFollowed: boolean,
+  { everyFollowed, depth }: { everyFollowed: boolean; depth: Depth },
   pace: Pace,
 ): Promise<Ledger> {
   const ledger = await emptyLedger(sql);
   const followed = new Set(
     everyFollowed ? await selectIds(sql, 'id', 'accounts WHERE following_since IS NOT NULL') : [],
   );
-  const ids = [...new Set([...followed, ...(await findTouched(sql, delta, pace.share(0, 0.3)))])];
+  const bySecond = new Set(await findBySecond(sql, delta, pace.share(0, 0.1)));
+  const others = new Set([...followed, ...(await findByName(sql, delta, pace.share(0.1, 0.3)))]);
 
-  await inCalls(ids.length, pace.share(0.3, 1), async (from, to) => {
-    for (const account of await readAccounts(sql, ids.slice(from, to))) {
-      ledger.load(account);
+  function load(ids: number[], idsDepth: Depth, share: Pace): Promise<void> {
+    return inCalls(ids.length, share, async (from, to) => {
+      for (const account of await readAccounts(sql, ids.slice(from, to), idsDepth)) {
+        ledger.load(account);
 
-      if (followed.has(account.id)) {
-        ledger.touch(account);
+        if (followed.has(account.id)) {
+          ledger.touch(account);
+        }
       }
-    }
-  });
+    });
+  }
 
+  await load([...bySecond], 'whole', pace.share(0.3, 0.5));
+  await load(
+    [...others].filter((id) => !bySecond.has(id)),
+    depth,
+    pace.share(0.5, 1),
+  );
   return ledger;
 }

@@ -39,6 +39,7 @@ export const COLUMNS = {
     'unclear',
     'gaps',
     'explanation',
+    'settled',
   ),
   events: inOrder(
     'account_id',
@@ -85,7 +86,7 @@ export function renameRows({ id, renames }: Account): Row[] {
   ]);
 }
 
-export function followRow(follow: Follow, seq: number, snapshots: JudgedSnapshot[]): Row {
+export function followRow(follow: Follow, seq: number, isSettled: boolean, snapshots: JudgedSnapshot[]): Row {
   const { account, gaps, explanation } = follow;
   return [
     account.id,
@@ -102,6 +103,7 @@ export function followRow(follow: Follow, seq: number, snapshots: JudgedSnapshot
     Number(follow.unclear),
     gaps.length > 0 ? JSON.stringify(gaps) : null,
     explanation && JSON.stringify(explanation),
+    Number(isSettled),
   ];
 }
 

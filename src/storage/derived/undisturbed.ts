@@ -3,7 +3,7 @@
 import { UNDATED } from '../../exports/types';
 import { DELETED_PREFIX } from '../../history/account';
 import type { Pace } from '../../utils/pace';
-import { inIdRanges, LIST_ID, ROWS_PER_CALL } from '../bulk';
+import { inIdRanges, INSERT, LIST_ID, ROWS_PER_CALL } from '../bulk';
 import type { Sql } from '../database';
 
 /** Each account takes the id of its run, and the columns' defaults for all else. */
@@ -28,9 +28,9 @@ export async function insertUndisturbed(sql: Sql, firstExportAt: number, pace: P
     pace.share(0.2, 1),
     (range) =>
       sql.exec(`
-      INSERT INTO accounts (id, name, follower_since) SELECT id, name, since FROM runs
+      ${INSERT} accounts (id, name, follower_since) SELECT id, name, since FROM runs
       WHERE ${range} AND name NOT IN other_names AND since NOT IN other_seconds;
-      INSERT INTO follows (account_id, since, starts_at)
+      ${INSERT} follows (account_id, since, starts_at)
       SELECT id, follower_since, follower_since FROM accounts WHERE ${range}`),
     ROWS_PER_CALL,
   );

@@ -1,3 +1,4 @@
+import { settledFollows } from '../../history/account';
 import type { Ledger } from '../../history/ledger';
 import { standingRule } from '../../history/relation';
 import type { Account, JudgedSnapshot } from '../../history/types';
@@ -11,18 +12,20 @@ const TABLES = ['accounts', 'renames', 'follows', 'events'] as const;
 /** Rewriting stored accounts touches scattered pages, and takes far longer than adding to empty tables. */
 const REWRITES_PER_CALL = 500;
 
-/** Removes all that is stored of the accounts, but for their settled follows. */
-async function removeStored(sql: Sql, accounts: Account[], { settled }: Ledger): Promise<void> {
-  const wholeIds: number[] = [];
-  const followKeys: number[][] = [];
-
-  for (const { id, follows } of accounts) {
-    if (follows.some((follow) => settled.has(follow))) {
-      follows.forEach((follow, seq) => settled.has(follow) || followKeys.push([id, seq]));
-    } else {
-      wholeIds.push(id);
-    }
+/** The place of a follow among all of its account's, also those that were not loaded. */
+function seqOf({ loadedSeqs }: Account, index: number): number {
+  if (!loadedSeqs) {
+    return index;
   }
+
+  const last = loadedSeqs.length - 1;
+  return loadedSeqs[index] ?? loadedSeqs[last] + index - last;
+}
+
+/** Removes all that was loaded of the accounts. */
+async function removeStored(sql: Sql, accounts: Account[]): Promise<void> {
+  const wholeIds = accounts.filter(({ loadedSeqs }) => !loadedSeqs).map(({ id }) => id);
+  const followKeys = accounts.flatMap(({ id, loadedSeqs = [] }) => loadedSeqs.map((seq) => [id, seq]));
 
   const ids = [JSON.stringify(accounts.map(({ id }) => id))];
   await sql.run(`DELETE FROM accounts WHERE id ${GIVEN}`, ids);
@@ -48,7 +51,7 @@ export async function saveLedger(
   snapshots: JudgedSnapshot[],
   pace: Pace,
 ): Promise<void> {
-  const { changed, settled } = ledger;
+  const { changed } = ledger;
   const isRewrite = changed.some(({ id }) => id < ledger.firstNewId);
   const standingOf = standingRule(snapshots);
 
@@ -56,11 +59,12 @@ export async function saveLedger(
     rows.accounts.push(accountRow(account, standingOf(account)));
     rows.renames.push(...renameRows(account));
 
-    account.follows.forEach((follow, seq) => {
-      if (!settled.has(follow)) {
-        rows.follows.push(followRow(follow, seq, snapshots));
-        rows.events.push(...eventRows(follow, seq, snapshots));
-      }
+    const settled = settledFollows(account);
+
+    account.follows.forEach((follow, index) => {
+      const seq = seqOf(account, index);
+      rows.follows.push(followRow(follow, seq, settled.includes(follow), snapshots));
+      rows.events.push(...eventRows(follow, seq, snapshots));
     });
   }
 
@@ -69,7 +73,7 @@ export async function saveLedger(
     const accounts = changed.slice(from, to);
 
     if (isRewrite) {
-      await removeStored(sql, accounts, ledger);
+      await removeStored(sql, accounts);
     }
 
     for (const account of accounts.filter(({ follows }) => follows.length > 0)) {

@@ -79,6 +79,7 @@ CREATE TABLE follows (
   unclear INTEGER NOT NULL DEFAULT 0,
   gaps TEXT,
   explanation TEXT,
+  settled INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (account_id, seq)
 ) WITHOUT ROWID;
 CREATE INDEX follows_by_start ON follows (list, starts_at, own_start);

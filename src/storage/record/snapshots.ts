@@ -21,14 +21,18 @@ function readRows(sql: Sql, ending: string = 'ORDER BY position'): Promise<Row[]
 }
 
 /** A snapshot lacks its outline and its verdict only inside the transaction that derives them. */
-function toSnapshot({ facts, outline, verdict, dateSet, ...row }: Row): JudgedSnapshot {
-  return {
-    ...JSON.parse(facts),
-    ...JSON.parse(verdict ?? '{}'),
-    ...row,
-    outline: JSON.parse(outline ?? 'null'),
-    dateSet: dateSet === 1,
-  };
+function toSnapshot(row: Row): JudgedSnapshot {
+  // Without a JIT this is several times faster than spreading.
+  return Object.assign(JSON.parse(row.verdict ?? '{}'), JSON.parse(row.facts), {
+    id: row.id,
+    position: row.position,
+    exportedAt: row.exportedAt,
+    importedAt: row.importedAt,
+    dateSet: row.dateSet === 1,
+    answer: row.answer,
+    unfollowsKeptAfter: row.unfollowsKeptAfter,
+    outline: JSON.parse(row.outline ?? 'null'),
+  });
 }
 
 /** Oldest first. */
