@@ -18,6 +18,7 @@ type Entry = z.infer<typeof entrySchema>;
 
 const isEntry = z.validate.bind(null, entrySchema) as (entry: unknown) => entry is Entry;
 
+const USERNAME = /^[\w.]{1,30}$/;
 const LONGEST_NAME = 200;
 /** Control characters and half surrogates would not come back from the database as they went in. */
 const UNSTORABLE = /[\0-\x1f\ud800-\udfff]/u;
@@ -41,6 +42,13 @@ function nameInLabels(labels: Entry['label_values']): string | undefined {
   return username?.label === 'Name' || username?.label === 'URL' ? undefined : username?.value?.trim();
 }
 
+/** For text that is no username, such as a display name: the username in the link, or else the text itself. */
+function oddName(stated: string, href: string): string | null {
+  const linked = nameInLink(href);
+  const name = USERNAME.test(linked) ? linked : stated || linked;
+  return name === '' || name.length > LONGEST_NAME || UNSTORABLE.test(name) ? null : name;
+}
+
 /** Adds the readable entries to the list, and returns how many were malformed. */
 export async function addEntries(list: FollowList, entries: unknown[], pace: Pace): Promise<number> {
   const { names, seconds, indexOf } = list;
@@ -55,14 +63,10 @@ export async function addEntries(list: FollowList, entries: unknown[], pace: Pac
       }
 
       const { value, href, timestamp } = entry.string_list_data?.[0] ?? entry;
-      const name = (
-        value?.trim() ||
-        nameInLabels(entry.label_values) ||
-        entry.title?.trim() ||
-        nameInLink(href ?? '')
-      ).toLowerCase();
+      const stated = value?.trim() || nameInLabels(entry.label_values) || entry.title?.trim() || '';
+      const name = (USERNAME.test(stated) ? stated : oddName(stated, href ?? ''))?.toLowerCase();
 
-      if (name === '' || name.length > LONGEST_NAME || UNSTORABLE.test(name)) {
+      if (name === undefined) {
         skipped++;
         continue;
       }

@@ -4,7 +4,7 @@ import type { ListFile } from './findLists';
 import { MAX_LIST_FILE_BYTES, MAX_VALUES_IN_FILE } from './limits';
 import { Blocked } from './problems';
 import { withSource } from './source';
-import { readZipEntry } from './zipEntry';
+import { readZipEntry, type Watcher } from './zipEntry';
 
 const WRAPPERS = {
   followers: 'relationships_followers',
@@ -16,21 +16,11 @@ const WRAPPERS = {
 const [COMMA, BRACKET, BRACE] = new TextEncoder().encode(',[{');
 const COUNT_STEP = 256 * 1024;
 
-function readBytes({ picked, entry }: ListFile, pace: Pace): Promise<Uint8Array> {
-  return withSource(picked, (source) => {
-    if ((entry ?? source).size > MAX_LIST_FILE_BYTES) {
-      throw new Blocked('too-large');
-    }
-
-    return entry ? readZipEntry(source, entry, pace) : source.bytes(0, source.size);
-  });
-}
-
 /** Parsing takes memory for each value, however short. Instagram's parts are too small to need counting. */
-async function checkValueCount(bytes: Uint8Array, pace: Pace): Promise<void> {
+function valueLimit(fileSize: number, pace: Pace): Watcher {
   let values = 0;
 
-  function count(from: number, to: number): void {
+  function count(bytes: Uint8Array, from: number, to: number): void {
     for (let i = from; i < to; i++) {
       const byte = bytes[i];
 
@@ -44,9 +34,30 @@ async function checkValueCount(bytes: Uint8Array, pace: Pace): Promise<void> {
     }
   }
 
-  if (bytes.length > MAX_VALUES_IN_FILE) {
-    await inBatches(bytes.length, pace, count, COUNT_STEP);
-  }
+  return async (bytes) => {
+    if (fileSize > MAX_VALUES_IN_FILE) {
+      await inBatches(bytes.length, pace, (from, to) => count(bytes, from, to), COUNT_STEP);
+    }
+  };
+}
+
+function readBytes({ picked, entry }: ListFile, pace: Pace): Promise<Uint8Array> {
+  return withSource(picked, async (source) => {
+    const { size } = entry ?? source;
+    const watch = valueLimit(size, pace.share(0, 0));
+
+    if (size > MAX_LIST_FILE_BYTES) {
+      throw new Blocked('too-large');
+    }
+
+    if (entry) {
+      return readZipEntry(source, entry, watch, pace);
+    }
+
+    const bytes = await source.bytes(0, size);
+    await watch(bytes);
+    return bytes;
+  });
 }
 
 function parse(bytes: Uint8Array, file: ListFile): unknown {
@@ -62,9 +73,7 @@ function parse(bytes: Uint8Array, file: ListFile): unknown {
  * and a list of one may come without its array.
  */
 export async function readEntries(file: ListFile, pace: Pace): Promise<unknown[] | null> {
-  const bytes = await readBytes(file, pace.share(0, 0.9));
-  await checkValueCount(bytes, pace.share(0.9, 1));
-  let content = parse(bytes, file);
+  let content = parse(await readBytes(file, pace), file);
 
   if (typeof content === 'object' && content !== null && !Array.isArray(content)) {
     if (Object.keys(content).some((key) => key.startsWith('text_post_app'))) {

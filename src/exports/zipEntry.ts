@@ -14,6 +14,9 @@ const DEFLATED = 8;
 const INFLATE_STEP = 16 * 1024;
 const CRC_STEP = 256 * 1024;
 
+/** Sees a file's bytes in order, as soon as they are there, and throws to stop the reading. */
+export type Watcher = (bytes: Uint8Array) => Promise<void>;
+
 /** Checks that the entry's own header names the same file as the directory, and says where its data starts. */
 export async function checkHeader(source: Source, entry: ZipEntry): Promise<number> {
   const header = viewOf(await source.bytes(entry.headerOffset, HEADER_SIZE));
@@ -29,7 +32,12 @@ export async function checkHeader(source: Source, entry: ZipEntry): Promise<numb
 }
 
 /** Null for bad data. It stops at the declared size, so a ZIP that understates it costs no more. */
-async function inflate(packed: Uint8Array, size: number, pace: Pace): Promise<Uint8Array | null> {
+async function inflate(
+  packed: Uint8Array,
+  size: number,
+  watch: Watcher,
+  pace: Pace,
+): Promise<Uint8Array | null> {
   const output = new Uint8Array(size);
   let filled = 0;
   const stream = new Inflate((chunk) => {
@@ -38,19 +46,27 @@ async function inflate(packed: Uint8Array, size: number, pace: Pace): Promise<Ui
   });
 
   for (let from = 0; from < packed.length; from += INFLATE_STEP) {
+    const start = filled;
+
     try {
       stream.push(packed.subarray(from, from + INFLATE_STEP), from + INFLATE_STEP >= packed.length);
     } catch {
       return null;
     }
 
+    await watch(output.subarray(start, filled));
     await pace.rest(from / packed.length);
   }
 
   return output.subarray(0, filled);
 }
 
-export async function readZipEntry(source: Source, entry: ZipEntry, pace: Pace): Promise<Uint8Array> {
+export async function readZipEntry(
+  source: Source,
+  entry: ZipEntry,
+  watch: Watcher,
+  pace: Pace,
+): Promise<Uint8Array> {
   if (entry.encrypted || (entry.method !== STORED && entry.method !== DEFLATED)) {
     throw new Blocked('unsupported-zip', source.name);
   }
@@ -60,10 +76,15 @@ export async function readZipEntry(source: Source, entry: ZipEntry, pace: Pace):
   }
 
   const packed = await source.bytes(await checkHeader(source, entry), entry.packedSize);
-  const bytes = entry.method === STORED ? packed : await inflate(packed, entry.size, pace.share(0, 0.5));
+  const bytes =
+    entry.method === STORED ? packed : await inflate(packed, entry.size, watch, pace.share(0, 0.5));
 
   if (bytes?.length !== entry.size) {
     throw new Blocked('damaged-zip', source.name);
+  }
+
+  if (entry.method === STORED) {
+    await watch(bytes);
   }
 
   let crc = 0;

@@ -48,3 +48,12 @@ test.each([
   expect((await read(pick)).blocker).toEqual({ kind: 'too-large' });
   expect(parse).not.toHaveBeenCalled();
 });
+
+test.each([false, true])(
+  'too many values are refused before the checksum is worked out (deflated: %s)',
+  async (deflate) => {
+    const [file] = withFollowers(repeated('{}', 3_000_000), { deflate });
+    file.bytes[file.bytes.indexOf('PK\x01\x02') + 16] ^= 1;
+    expect((await read([file])).blocker).toEqual({ kind: 'too-large' });
+  },
+);

@@ -37,6 +37,25 @@ describe('the same lists come from', () => {
         string_list_data: [{ href: `https://www.instagram.com/_u/${name}/?hl=de`, timestamp }],
       })),
     ),
+    'links whose titles are no usernames': withFollowers(
+      [
+        ['Zoe\u0308 Ann', 'ann'],
+        ['bo.b\0', 'bo.b'],
+        ['<b>fan</b>&nbsp;', 'fan'],
+      ].map(([title, name]) => ({
+        title,
+        string_list_data: [
+          { href: `https://www.instagram.com/_u/${name}`, timestamp: SMALL.followers[name] },
+        ],
+      })),
+    ),
+    'usernames whose links lead elsewhere': withFollowers(
+      Object.entries(SMALL.followers).map(([value, timestamp]) => ({
+        value,
+        href: 'https://a.test/b',
+        timestamp,
+      })),
+    ),
     'flat entries with times as text': withFollowers(
       Object.entries(SMALL.followers).map(([value, time]) => ({
         value: ` ${value.toUpperCase()}`,
@@ -131,6 +150,8 @@ describe('blocks', () => {
       patched((bytes, record) => bytes.writeUInt32LE(9, record + 24), { deflate: true }),
     ],
     ['damaged-json', 'cut-off JSON', withFollowers(JSON.stringify(entries).slice(0, -9))],
+    ['damaged-json', 'an empty list file', withFollowers('')],
+    ['damaged-json', 'a trailing comma', withFollowers(JSON.stringify(entries).replace(/]$/, ',]'))],
     ['damaged-json', 'UTF-16', withFollowers(Buffer.from(`\uFEFF${JSON.stringify(entries)}`, 'utf16le'))],
     ['unsupported-zip', 'a ZIP with a password', patched((bytes, record) => (bytes[record + 8] |= 1))],
     ['unknown-layout', 'unknown entries', withFollowers([{ who: 'ann' }])],
