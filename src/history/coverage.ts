@@ -73,7 +73,7 @@ export function hasMoreSkipped(
 export function judgeCoverage(current: OutlinedExport, earlier: JudgedExport[]): Coverage {
   const previous = earlier.at(-1);
   const startDoubt = doubtStart(current, earlier);
-  const endDoubt = doubtEnd(current, earlier);
+  const endDoubt = doubtEnd(current, earlier, startDoubt);
   const doubt = startDoubt ?? endDoubt;
 
   const partial = doubt !== null && current.answer !== confirmationOf(doubt) && current.answer !== 'allFiles';

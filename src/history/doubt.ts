@@ -104,14 +104,22 @@ export function doubtStart(current: OutlinedExport, earlier: JudgedExport[]): Do
   return ageDays <= LONGEST_RANGE_DAYS ? 'recentStart' : null;
 }
 
-export function doubtEnd(current: OutlinedExport, earlier: JudgedExport[]): DoubtCause | null {
+export function doubtEnd(
+  current: OutlinedExport,
+  earlier: JudgedExport[],
+  startDoubt: DoubtCause | null,
+): DoubtCause | null {
   const { count, newest } = current.followers;
 
   if (newest === null || wasSettled(current, earlier, 'newest')) {
     return null;
   }
 
-  if (countDropped(current, earlier, 'newest') >= TELLING_DROPS) {
+  // A start that is cut at no usual mark suggests a custom range, which may well have an end too.
+  const hasOddStart = startDoubt === 'olderDropped' || startDoubt === 'followsOlder';
+  const mayBeCustom = hasOddStart && newest < current.exportedAt - TELLING_DISTANCE;
+
+  if (countDropped(current, earlier, 'newest') >= (mayBeCustom ? 1 : TELLING_DROPS)) {
     return 'newerDropped';
   }
 
