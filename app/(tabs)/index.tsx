@@ -15,7 +15,6 @@ import { RequestExportButton } from '../../src/components/RequestExportButton';
 import { RoundButton } from '../../src/components/RoundButton';
 import { Section } from '../../src/components/Section';
 import { TabScreen } from '../../src/components/TabScreen';
-import { needsAnswer } from '../../src/history/coverage';
 import { useAppState } from '../../src/hooks/useAppState';
 import { useOpenExport } from '../../src/hooks/useOpenExport';
 import { useQuery } from '../../src/hooks/useQuery';
@@ -43,7 +42,7 @@ export default function HomeScreen(): ReactNode {
     return <Welcome />;
   }
 
-  const { latest, change } = overview;
+  const { latest, unanswered, change } = overview;
   const ageDays = Math.max(0, calendarDaysBetween(latest.exportedAt, today));
   const hasUnchecked = change !== null && change.checked !== null;
   const wantsNewExport = isExportDue(reminder, ageDays) || hasUnchecked;
@@ -65,7 +64,7 @@ export default function HomeScreen(): ReactNode {
   return (
     <TabScreen key={visit} title={t('tabs.home')} actions={actions}>
       <ExportStatus latest={latest} ageDays={ageDays} />
-      {needsAnswer(latest) && <OpenQuestion snapshot={latest} />}
+      {unanswered && <OpenQuestion snapshot={unanswered} isLatest={unanswered === latest} />}
       {change && <NewsCard change={change} leavers={overview.leavers} leftEarlier={overview.leftEarlier} />}
       {requestIsOnTop && <RequestExportButton />}
       <Numbers overview={overview} />

@@ -35,6 +35,14 @@ export function needsAnswer({ partial, answer }: Pick<JudgedExport, 'partial' | 
   return partial && answer !== 'notSure';
 }
 
+/**
+ * The latest export comes first, since today's lists rest on it. Then comes the oldest cut one, whose yes
+ * also settles those that start where it does. After its no, the others are not asked about.
+ */
+export function exportToAskAbout<Export extends JudgedExport>(exports: Export[]): Export | undefined {
+  return [exports.at(-1), exports.find(({ partial }) => partial)].find((each) => each && needsAnswer(each));
+}
+
 function cutRange({ oldest, newest }: ListFacts, atStart: boolean, atEnd: boolean): Range {
   return { from: atStart ? (oldest ?? NEVER) : null, to: atEnd ? (newest ?? UNDATED) : null };
 }

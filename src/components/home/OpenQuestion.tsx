@@ -8,12 +8,13 @@ import { correctSnapshot } from '../../importing/correct';
 import { nowInSeconds } from '../../utils/time';
 import { RangeQuestion } from '../import/RangeQuestion';
 import { ProgressPanel } from '../ProgressPanel';
+import { Section } from '../Section';
 
-type OpenQuestionProps = { snapshot: JudgedSnapshot };
+type OpenQuestionProps = { snapshot: JudgedSnapshot; isLatest: boolean };
 
 /** Asks about a stored export that came into doubt after it was saved. */
-export function OpenQuestion({ snapshot }: OpenQuestionProps): ReactNode {
-  const { t } = useTexts();
+export function OpenQuestion({ snapshot, isLatest }: OpenQuestionProps): ReactNode {
+  const { t, format } = useTexts();
   const { shown } = useData();
   const job = useJob();
 
@@ -25,5 +26,11 @@ export function OpenQuestion({ snapshot }: OpenQuestionProps): ReactNode {
     return <ProgressPanel title={t('history.working')} progress={job.progress} onCancel={job.cancel} />;
   }
 
-  return <RangeQuestion judged={snapshot} onAnswer={handleAnswer} />;
+  const question = <RangeQuestion judged={snapshot} onAnswer={handleAnswer} />;
+
+  if (isLatest) {
+    return question;
+  }
+
+  return <Section title={t('home.exportOf', { date: format.date(snapshot.exportedAt) })}>{question}</Section>;
 }

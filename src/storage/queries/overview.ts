@@ -5,6 +5,7 @@ import {
   weakest,
   type Certainty,
 } from '../../history/certainty';
+import { exportToAskAbout } from '../../history/coverage';
 import type { Relation } from '../../history/relation';
 import type { JudgedSnapshot } from '../../history/types';
 import type { Sql } from '../database';
@@ -16,6 +17,8 @@ export type Figure = { count: number; certainty: Certainty };
 
 export type Overview = Record<'followers' | 'following' | 'mutual', Figure> & {
   latest: JudgedSnapshot;
+  /** A stored export that came into doubt after it was saved. */
+  unanswered: JudgedSnapshot | undefined;
   /** Without the ignored. Null while the followers are not complete. */
   notFollowingBack: number | null;
   /** How many more would be in `notFollowingBack` if they were not ignored. */
@@ -31,7 +34,7 @@ export type Overview = Record<'followers' | 'following' | 'mutual', Figure> & {
 const LEAVERS_SHOWN = 3;
 
 export async function readOverview(sql: Sql): Promise<Overview | null> {
-  const snapshots = (await readLatestSnapshots(sql)).reverse();
+  const snapshots = await readSnapshots(sql);
   const latest = snapshots.at(-1);
 
   if (!latest) {
@@ -53,13 +56,14 @@ export async function readOverview(sql: Sql): Promise<Overview | null> {
 
   return {
     latest,
+    unanswered: exportToAskAbout(snapshots),
     followers,
     following,
     mutual: { count: countOf('mutual'), certainty: weakest(followers.certainty, following.certainty) },
     notFollowingBack: latest.complete.followers ? main : null,
     ignored: countOf('notFollowingBack') - main,
     notConfirmed,
-    change: (await readChanges(sql, snapshots))[0] ?? null,
+    change: (await readChanges(sql, snapshots.slice(-2)))[0] ?? null,
     leftEarlier: (await countSections(sql, left)).earlier ?? 0,
     leavers: leavers.filter(({ section }) => section !== 'earlier'),
   };

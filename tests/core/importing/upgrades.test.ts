@@ -2,12 +2,13 @@ import { connect } from '../../../scripts/node/platform';
 import { needsAnswer } from '../../../src/history/coverage';
 import { warningsOf } from '../../../src/history/warnings';
 import { openHistory } from '../../../src/importing/openHistory';
+import { readOverview } from '../../../src/storage/queries/overview';
 import { on, ONE, RECENT, STEADY, T, THREE, U } from '../../support/exports';
-import { add, databaseOf, report, snapshotsOf } from '../../support/history';
+import { add, correct, databaseOf, report, snapshotsOf } from '../../support/history';
 import { intercepted } from '../../support/intercepted';
 import { everything, fill, restore } from '../../support/stored';
 import { backupOf, version1Body, version1Database } from '../../support/version1';
-import { AT_ONE, AT_TWO } from '../../support/weekly';
+import { AT_ONE, AT_THREE, AT_TWO } from '../../support/weekly';
 
 /** Upgrades the same exports as a database and as a backup, which must come out alike. */
 async function upgraded(...exports) {
@@ -30,6 +31,26 @@ describe('from version 1', () => {
   test('an export that is now in doubt names nobody, and asks', async () => {
     const { latest, numbers } = await upgraded(lastYear);
     expect([latest.doubt, needsAnswer(latest), numbers.notFollowingBack]).toEqual(['lastYear', true, null]);
+  });
+
+  test.each([
+    ['allTime', [false, false, false]],
+    ['notSure', [true, true, false]],
+  ])('Home asks about the latest export, then once about the oldest: %s', async (answer, partials) => {
+    const { db } = await upgraded(
+      lastYear,
+      { ...lastYear, followers: { ...RECENT, x: AT_ONE + 9 }, fileDate: AT_TWO },
+      { ...lastYear, followers: { ...RECENT, y: AT_TWO + 9 }, fileDate: AT_THREE },
+    );
+    const asked = async () => (await db.read(readOverview)).unanswered;
+
+    expect(await asked()).toMatchObject({ exportedAt: AT_THREE });
+    await correct(db, (await asked()).id, { answer: 'allTime' });
+    expect(await asked()).toMatchObject({ exportedAt: AT_ONE });
+    await correct(db, (await asked()).id, { answer });
+
+    expect(await asked()).toBeUndefined();
+    expect((await snapshotsOf(db)).map(({ partial }) => partial)).toEqual(partials);
   });
 
   test('"I chose All time" stays the answer', async () => {
