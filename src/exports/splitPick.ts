@@ -3,7 +3,7 @@ import { dateInNames } from './exportDate';
 import type { ListFile } from './findLists';
 import { LISTS } from './types';
 
-export function holdsList(files: ListFile[]): boolean {
+function holdsList(files: ListFile[]): boolean {
   return files.some(({ list }) => list === 'followers' || list === 'following');
 }
 

@@ -9,7 +9,7 @@ import type { Pace } from '../utils/pace';
 import { decide, place, withAnswers, type Answers, type Decision, type Placed } from './decision';
 import { replay } from './replay';
 
-export type Correction = Decision & { ordered: Placed[]; position: number };
+type Correction = Decision & { ordered: Placed[]; position: number };
 
 /** What the stored exports would be with these answers. With none, it is the snapshot as it stands. */
 export function reviewCorrection(

@@ -20,7 +20,7 @@ export type SideListing = Record<SideListName, Record<string, number>>;
 export type DateRange = { from?: number; to?: number };
 
 /** Until then a date range cut the following list too. */
-export const OCTOBER_2025 = Date.UTC(2025, 9, 1) / 1000;
+const OCTOBER_2025 = Date.UTC(2025, 9, 1) / 1000;
 const UNFOLLOWS_REACH = 60 * DAY;
 
 export function listingOf(people: Person[], now: number, range: DateRange = {}): Listing & SideListing {

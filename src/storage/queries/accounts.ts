@@ -46,7 +46,7 @@ const EVENT_COLUMNS = {
 };
 
 /** A search finds any part of a current or former name. */
-export function searchText(search: string): string {
+function searchText(search: string): string {
   return search.trim().replace(/^@/, '').toLowerCase();
 }
 
@@ -132,7 +132,7 @@ export async function countAccounts(sql: Sql, selection: Selection): Promise<num
   return totalOf(await countSections(sql, selection));
 }
 
-export type ListPage = {
+type ListPage = {
   selection: Selection;
   search: string;
   accounts: ListedAccount[];

@@ -58,7 +58,7 @@ export async function readTrend(sql: Sql, unit: PeriodUnit): Promise<TrendRow[]>
 }
 
 /** `from` and `to` are the positions of the exports that show the losses and the unclear accounts. */
-export type PeriodDetail = Pick<TrendRow, 'lost' | 'gainedAtLeast'> & {
+type PeriodDetail = Pick<TrendRow, 'lost' | 'gainedAtLeast'> & {
   from: number;
   to: number;
   unclear: number;
