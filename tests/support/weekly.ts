@@ -32,6 +32,9 @@ export async function detailOf(db, name, windowDays = 30) {
 /** One part of what the export at `position` shows. */
 export const partOf = (db, kind, position) => list(db, { kind, from: position, to: position });
 
+export const reasonsAt = async (db, position) =>
+  (await partOf(db, 'left', position)).map(({ reason }) => reason);
+
 const WEEK_OF = {
   [T]: '2024-W18',
   [T + 1]: '2024-W18',

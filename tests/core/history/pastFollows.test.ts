@@ -1,9 +1,7 @@
 // An import leaves out the follows that later ones have replaced. In each case here, one of them matters again.
 import { at, T, U, unfollows, V } from '../../support/exports';
 import { report } from '../../support/history';
-import { AT_TWO, EARLY, LATER, LATEST, partOf, weekly } from '../../support/weekly';
-
-const reasonsAt = async (db, position) => (await partOf(db, 'left', position)).map(({ reason }) => reason);
+import { AT_TWO, EARLY, LATER, LATEST, reasonsAt, weekly } from '../../support/weekly';
 
 test('each new follow is one lost and one new', async () => {
   const seconds = [T, LATER, LATEST, at('2026-03-24'), at('2026-03-31')];
