@@ -76,7 +76,7 @@ test('a kept account is ignored, and is not in the queue on the next visit', asy
   await expect(app.button('Undo')).toHaveCount(0);
   await app.tab(/^Ignored/);
   await app.expectNames(['first']);
-  await app.tab('Not following back');
+  await app.tab(/^Not following back/);
   await app.tap('Clean-up');
   await expectCard(app, 'second');
 });

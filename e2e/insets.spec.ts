@@ -15,11 +15,12 @@ const ROUTES = {
   'account/[id]': ['/account/1', 'Open profile'],
   accounts: ['/accounts?kind=following', /^\d+ accounts/],
   backup: ['/backup', 'Create backup'],
+  'change/[id]': ['/change/2', /^1 account/],
   cleanup: ['/cleanup', 'In the queue'],
   history: ['/history', 'Mar 11, 2026'],
   import: ['/import', 'Open export file'],
   instructions: ['/instructions', 'Request export'],
-  period: [`/period?unit=year&start=${at('2019-06-01')}&side=gainedIn`, /^\d+ accounts/],
+  period: [`/period?unit=year&start=${at('2019-06-01')}&side=gained`, /^\d+ accounts/],
   restore: ['/restore', 'Choose backup file'],
   settings: ['/settings', 'Language'],
   'snapshot/[id]': ['/snapshot/1', 'Delete this export'],
@@ -122,7 +123,7 @@ test('so does the crash screen, whose Try again brings the app back', async ({ a
     window.repair = () => void Object.defineProperty(prototype, 'format', working);
     Object.defineProperty(prototype, 'format', { configurable: true, value: undefined });
   });
-  await app.menu('Mar 4, 2026');
+  await app.tap(/^Mar 4, 2026/);
   await expectClear(app, 'crash', "That didn't work");
 
   await page.evaluate('window.repair()');

@@ -46,7 +46,7 @@ test('a list keeps its place after a change, and keeps up while it is covered', 
 test('Back cancels an open dialog, and the next one opens', async ({ app, page }) => {
   await app.import(on(ONE, { x: T }), on(TWO));
   await app.more('Import history');
-  await app.menu('Mar 11, 2026');
+  await app.tap('Correct or delete: Mar 11, 2026');
   await app.menu('Delete this export');
   await expect(page.getByRole('dialog')).toBeVisible();
 
@@ -54,7 +54,7 @@ test('Back cancels an open dialog, and the next one opens', async ({ app, page }
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(app.button(/^Mar \d+, 2026/)).toHaveCount(2);
 
-  await app.menu('Mar 11, 2026');
+  await app.tap('Correct or delete: Mar 11, 2026');
   await app.menu('Delete this export');
   await app.answer('Delete');
   await expect(app.button(/^Mar \d+, 2026/)).toHaveText([/Mar\s4/]);

@@ -1,50 +1,28 @@
 // The phone's code path, from the routes down to the calls that reach the native libraries.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 
 import { connect, nodeCrypto } from '../../scripts/node/platform';
 import { createBackup } from '../../src/backup/backup';
 import { defaultSettings } from '../../src/settings/settings';
 import { createPace } from '../../src/utils/pace';
-import { at, exported, on, ONE, SMALL_FILES, T, U, V, zipped } from '../support/exports';
+import { exported, on, ONE, SMALL_FILES, T, U, V, zipped } from '../support/exports';
 import { databaseOf } from '../support/history';
+import { eventually, filesIn, IOS, launch, putInPicker, see, tap } from '../support/phoneUser';
 
 const { phone } = globalThis;
-const PATIENCE = { timeout: 10_000 };
-const IOS = Platform.OS === 'ios';
-const filesIn = (folder) => readdirSync(join(phone.root, folder), { recursive: true });
-const see = (text) => screen.findByText(text, {}, PATIENCE);
-const tap = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }, PATIENCE));
-const scheduled = (expected) =>
-  waitFor(() => expect([...phone.scheduled.values()]).toEqual(expected), PATIENCE);
+const scheduled = (expected) => eventually(() => expect([...phone.scheduled.values()]).toEqual(expected));
 
-async function launch() {
-  await renderRouter('app');
-  // The last day of a month, and a Sunday.
-  jest.setSystemTime(at('2026-05-31') * 1000);
-}
-
-/** iOS hands over a copy, and Android the user's own file. */
-function offer({ name, bytes }) {
-  const uri = IOS ? `file:///tmp/${name}` : `content://Download/${name}`;
-  writeFileSync(join(phone.root, IOS ? 'tmp' : 'Download', name), bytes);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri }] });
-  return uri;
-}
-
-async function importExport([file]) {
-  offer(file);
+async function importExport(files) {
+  putInPicker(files);
   await tap('Open export file');
   await tap('Save');
   await see('Follower history');
@@ -70,7 +48,7 @@ test('acceptance 9: the share sheet gets the CSV or the text, and files do not p
   await tap('Lists', 'tab');
   await tap('Share list');
   await tap('CSV for spreadsheets');
-  await waitFor(() =>
+  await eventually(() =>
     expect(shareAsync).toHaveBeenCalledWith('file:///cache/shared/not-following-back.csv', {
       mimeType: 'text/csv',
     }),
@@ -88,12 +66,12 @@ test('acceptance 9: the share sheet gets the CSV or the text, and files do not p
   await see(/^1 account/);
   await tap('Share list');
   await tap('Text');
-  await waitFor(() => expect(shareText).toHaveBeenCalledWith({ message: 'Not following back\nstar' }));
+  await eventually(() => expect(shareText).toHaveBeenCalledWith({ message: 'Not following back\nstar' }));
 
-  await tap('Ignored', 'tab');
+  await tap(/^Ignored/, 'tab');
   await tap('Share list');
   await tap('CSV for spreadsheets');
-  await waitFor(() => expect(readdirSync(join(phone.root, 'cache/shared'))).toEqual(['ignored.csv']));
+  await eventually(() => expect(readdirSync(join(phone.root, 'cache/shared'))).toEqual(['ignored.csv']));
 });
 
 test('exactly one reminder is scheduled after a change or a restore, and none after a delete', async () => {
@@ -137,7 +115,7 @@ test('exactly one reminder is scheduled after a change or a restore, and none af
   await scheduled([]);
   expect(filesIn('cache')).toEqual([]);
 
-  offer(backup);
+  putInPicker([backup]);
   await tap('Restore a backup');
   await tap('Choose backup file');
   await tap('Restore');
@@ -171,10 +149,11 @@ test('a restore where notifications are refused says why the reminder is off', a
   const settings = { ...defaultSettings('en'), reminder: 'weekly' };
   const options = { settings, password: '', crypto: nodeCrypto, pace: createPace() };
   jest.useRealTimers();
-  offer({ name: 'b.fabackup', bytes: await createBackup(await databaseOf(on(ONE)), options) });
+  const bytes = await createBackup(await databaseOf(on(ONE)), options);
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
 
   await launch();
+  putInPicker([{ name: 'b.fabackup', bytes }]);
   await tap('Restore a backup');
   await tap('Choose backup file');
   await tap('Restore');
@@ -197,13 +176,13 @@ test('a dismissed share sheet is no failure, and nothing is claimed to be saved'
   for (const times of [1, 2]) {
     await tap('Share list');
     await tap('Text');
-    await waitFor(() => expect(shareText).toHaveBeenCalledTimes(times));
+    await eventually(() => expect(shareText).toHaveBeenCalledTimes(times));
   }
 
   await tap('More', 'tab');
   await tap('Backup');
   await tap('Create backup');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1), PATIENCE);
+  await eventually(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   await act(async () => sheet.dismiss());
   await see(/^The app can't see whether you saved follower-analyzer-/);
   expect(screen.queryByText(/created|didn't work/i)).toBeNull();
@@ -222,7 +201,7 @@ test('a failed query shows the crash screen, and Try again brings the data back'
 
   await file.exec('ALTER TABLE mislaid RENAME TO cleanup_actions');
   await tap('Try again');
-  await screen.findByText(/^(In the queue|Follower history)$/, {}, PATIENCE);
+  await see(/^(In the queue|Follower history)$/);
   await act(async () => router.navigate('/cleanup'));
   await see('star');
   report.mockRestore();
