@@ -68,12 +68,12 @@ function PeriodPage({ unit, start, end, side }: PeriodPageProps): ReactNode {
     </>
   );
 
-  const empty =
-    side === 'left' && !lost ? (
-      <EmptyState icon="help-outline" title={t('trend.notKnown')} body={t('trend.notKnownBody')} />
-    ) : (
-      <EmptyState icon="people-outline" title={t('lists.empty')} body={t('empty.other')} />
-    );
+  const isUnknown = side === 'left' && !lost;
+  const empty = isUnknown ? (
+    <EmptyState icon="help-outline" title={t('trend.notKnown')} body={t('trend.notKnownBody')} />
+  ) : (
+    <EmptyState icon="people-outline" title={t('lists.empty')} body={t('empty.other')} />
+  );
 
   return (
     <PushedScreen title={title} list>
@@ -82,6 +82,7 @@ function PeriodPage({ unit, start, end, side }: PeriodPageProps): ReactNode {
         title={`${t(`parts.${side}`)}: ${title}`}
         above={header}
         empty={empty}
+        unknown={isUnknown}
       />
     </PushedScreen>
   );

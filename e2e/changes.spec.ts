@@ -55,6 +55,13 @@ test('the page groups the leavers, says what is known of each, and adds up', asy
   await expect(app.text(/You unfollowed|You no longer followed/)).toHaveCount(0);
 });
 
+test('the length of a short follow is a minimum, as its last day is not known', async ({ app }) => {
+  await app.import(on(ONE, { brief: at('2026-02-22'), longer: at('2025-11-20') }), on(TWO));
+  await app.news().click();
+  await expect(app.row('brief')).toContainText('Followed you for at least 10 days');
+  await expect(app.row('longer')).toContainText('Followed you for at least 3 months');
+});
+
 test('Import history opens an earlier change, and the figures explain who was only away', async ({
   app,
   page,
@@ -67,7 +74,7 @@ test('Import history opens an earlier change, and the figures explain who was on
   await app.back();
 
   await app.more('Import history');
-  await app.tap(/^Mar.11,.2026 Renamed:.1 · Only away:.1/);
+  await app.tap(/^Mar.11,.2026 Renamed:.1 · Only.away:.1/);
   await app.expectNames(['a']);
   await app.row('a').click();
   await expect(app.text('Former name', { exact: true })).toHaveCount(1);
@@ -125,7 +132,8 @@ test('anyone can be found, by a former name too, and everyone who left stands in
     on(THREE, { fan: V }),
   );
   await app.tap('Search everybody');
-  await page.getByLabel('Search by name').fill('earl');
+  await expect(page.getByLabel('Search by name')).toBeFocused();
+  await page.keyboard.type('earl');
   await app.expectNames(['late']);
   await app.back();
 

@@ -90,6 +90,10 @@ test('follow-unfollow lists the certain before the possible', async ({ app }) =>
   await app.list('Follow-unfollow');
   await app.expectNames(['quick', 'slow']);
   await expect(app.control('heading', 'Possibly · 1')).toBeVisible();
+  await expect(app.text('1 account · Swipe left to ignore')).toBeVisible();
+
+  await app.swipe('quick');
+  await expect(app.text('Swipe left to ignore', { exact: true })).toBeVisible();
 });
 
 test("sample data never mixes with the user's own", async ({ app, page }) => {

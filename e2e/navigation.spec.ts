@@ -59,3 +59,16 @@ test('Back cancels an open dialog, and the next one opens', async ({ app, page }
   await app.answer('Delete');
   await expect(app.button(/^Mar \d+, 2026/)).toHaveText([/Mar\s4/]);
 });
+
+test('a list that is not known says so, also with an old search on', async ({ app, page }) => {
+  await app.import(on(ONE, {}, { star: T, club: T + 1 }));
+  await app.tab('Lists');
+  await page.getByLabel('Search by name').fill('star');
+  await app.expectNames(['star']);
+
+  await app.list('You still follow');
+  await expect(app.text('Needs a second export')).toBeVisible();
+  await app.list('Not following back');
+  await app.expectNames(['star']);
+  await expect(page.getByLabel('Search by name')).toHaveValue('star');
+});

@@ -50,6 +50,7 @@ test.describe('by touch', () => {
 
 test('Trend shows unknown losses as unknown, the span that known ones cover, and the net change', async ({
   app,
+  page,
 }) => {
   const n = at('2026-03-10');
   await app.import(
@@ -62,12 +63,26 @@ test('Trend shows unknown losses as unknown, the span that known ones cover, and
   await expect(app.button(/^Week 11, 2026/)).toHaveText(/unknown\+1$/);
   await expect(app.button(/^Week 12, 2026/)).toHaveText(/−10Left: Mar.4 – Mar.18,.2026$/);
   await expect(app.button(/^Week 13, 2026/)).toHaveText(/−1\+2Left: Mar.18 – Mar.25,.2026Net \+1$/);
+  await expect(app.button(/^Week 13, 2026/)).toContainText(/Until Mar.25/);
 
   await app.tap(/^Week 11, 2026/);
   await expect(app.text('Mar 9 – Mar 15, 2026')).toBeVisible();
   await app.expectNames(['n']);
+  await page.getByLabel('Search by name').fill('x');
+  await expect(app.text('No match')).toBeVisible();
   await app.tab('Left');
   await expect(app.text('Not known')).toBeVisible();
+});
+
+test('before the first export, Trend has only the periods in which somebody followed', async ({ app }) => {
+  await app.import(on(ONE, { x: at('2024-05-05') }));
+  await app.tab('Trend');
+  await app.tab('Year');
+  await expect(app.button(/^20\d\d/)).toHaveText([
+    /^2026Until Mar.4unknownunknown$/,
+    '2024unknownat least +1',
+    '2019unknownat least +30',
+  ]);
 });
 
 test('unclear accounts can be found under their period', async ({ app }) => {

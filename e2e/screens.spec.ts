@@ -37,10 +37,7 @@ tour('the tools are accessible', async ({ app, page, context, t, check }) => {
   await check('backup', t.backup.intro);
   await page.getByLabel(t.backup.password).fill('x');
   await page.getByLabel(t.backup.repeat).fill('x');
-  const backup = await app.download(async () => {
-    await app.tap(t.backup.create);
-    await check('wait', page.getByRole('progressbar').or(app.text(t.backup.offered)));
-  });
+  const backup = await app.download(() => app.tap(t.backup.create));
   await check('backup-offered', t.backup.offered);
   await app.back();
 

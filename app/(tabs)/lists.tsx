@@ -76,6 +76,7 @@ export default function ListsScreen(): ReactNode {
         hint={t(kind === 'ignored' ? 'lists.swipeToRestore' : 'lists.swipeToIgnore')}
         above={header}
         empty={explainEmpty()}
+        unknown={!isKnown}
       />
     </TabScreen>
   );

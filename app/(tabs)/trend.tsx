@@ -9,7 +9,7 @@ import { Callout } from '../../src/components/Callout';
 import { Segments } from '../../src/components/Segments';
 import { TabScreen } from '../../src/components/TabScreen';
 import { TrendBars } from '../../src/components/trend/TrendBars';
-import { PERIOD_UNITS } from '../../src/history/periods';
+import { PERIOD_UNITS, type PeriodUnit } from '../../src/history/periods';
 import type { TrendRow } from '../../src/history/trend';
 import { useAppState } from '../../src/hooks/useAppState';
 import { useQuery } from '../../src/hooks/useQuery';
@@ -18,23 +18,39 @@ import { periodName } from '../../src/i18n/periodNames';
 import { uiChanged } from '../../src/state/slices';
 import type { Sql } from '../../src/storage/database';
 import { readTrend } from '../../src/storage/queries/timeSeries';
-import { readLatestSnapshots } from '../../src/storage/record/snapshots';
+import { readSnapshots } from '../../src/storage/record/snapshots';
 import { shared } from '../../src/theme/shared';
+
+type ShownTrend = { unit: PeriodUnit; rows: TrendRow[]; exportDates: number[] };
+
+/** A period before the first export is left out unless somebody followed in it: it could only say "unknown". */
+async function readShownTrend(sql: Sql, unit: PeriodUnit): Promise<ShownTrend> {
+  const exportDates = (await readSnapshots(sql)).map(({ exportedAt }) => exportedAt);
+  const rows = (await readTrend(sql, unit)).filter(({ gained, end }) => gained > 0 || end > exportDates[0]);
+  return { unit, rows, exportDates };
+}
 
 export default function TrendScreen(): ReactNode {
   const texts = useTexts();
   const { t, format } = texts;
   const dispatch = useDispatch();
   const chosen = useAppState((state) => state.ui.trendUnit);
-  const onlyOneExport = useQuery(readLatestSnapshots)?.length === 1;
-  const trend = useQuery(
-    useCallback(async (sql: Sql) => ({ unit: chosen, rows: await readTrend(sql, chosen) }), [chosen]),
-  );
-  const { unit = chosen, rows = [] } = trend ?? {};
+  const trend = useQuery(useCallback((sql: Sql) => readShownTrend(sql, chosen), [chosen]));
+  const { unit = chosen, rows = [], exportDates = [] } = trend ?? {};
+  const knownUntil = exportDates.at(-1) ?? Infinity;
   const longest = rows.reduce((most, row) => Math.max(most, row.lost?.count ?? 0, row.gained), 1);
 
   function openPeriod({ start, lost }: TrendRow): void {
     router.navigate({ pathname: '/period', params: { unit, start, side: lost?.count ? 'left' : 'gained' } });
+  }
+
+  /** Nothing is known of the days after the latest export. */
+  function daysOf({ start, end }: TrendRow): string | undefined {
+    if (knownUntil < end) {
+      return t('trend.until', { date: format.day(knownUntil) });
+    }
+
+    return unit === 'week' ? `${format.day(start)} – ${format.day(end - 1)}` : undefined;
   }
 
   const header = (
@@ -45,7 +61,7 @@ export default function TrendScreen(): ReactNode {
         label={(each) => t(`trend.${each}`)}
         onChange={(trendUnit) => dispatch(uiChanged({ trendUnit }))}
       />
-      {onlyOneExport ? (
+      {exportDates.length === 1 ? (
         <Callout body={t('secondExport.trend')} />
       ) : (
         <AppText kind="note">{t('trend.note')}</AppText>
@@ -64,7 +80,7 @@ export default function TrendScreen(): ReactNode {
           <TrendBars
             row={item}
             title={periodName(texts, unit, item)}
-            note={unit === 'week' ? `${format.day(item.start)} – ${format.day(item.end - 1)}` : undefined}
+            note={daysOf(item)}
             longest={longest}
             onPress={() => openPeriod(item)}
           />

@@ -14,6 +14,7 @@ export function AppText({ kind = 'body', color, centred, style, ...props }: AppT
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  // Without the `minWidth`, a browser lets a long name push its neighbours off the screen.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });

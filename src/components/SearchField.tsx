@@ -7,11 +7,11 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { TextField } from './TextField';
 
-type SearchFieldProps = { firstText: string; onSearch: (text: string) => void };
+type SearchFieldProps = { firstText: string; autoFocus: boolean; onSearch: (text: string) => void };
 
 const TYPING_PAUSE_MS = 200;
 
-export function SearchField({ firstText, onSearch }: SearchFieldProps): ReactNode {
+export function SearchField({ firstText, autoFocus, onSearch }: SearchFieldProps): ReactNode {
   const { t } = useTexts();
   const [text, setText] = useState(firstText);
   const searchSoon = useMemo(() => debounce(onSearch, TYPING_PAUSE_MS), [onSearch]);
@@ -32,6 +32,7 @@ export function SearchField({ firstText, onSearch }: SearchFieldProps): ReactNod
       label={t('lists.search')}
       placeholder={t('lists.search')}
       value={text}
+      autoFocus={autoFocus}
       onChangeText={change}
       returnKeyType="search"
       before={<Icon name="search-outline" size={20} color="mutedInk" />}

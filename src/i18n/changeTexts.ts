@@ -19,8 +19,9 @@ export function partCount(texts: Texts, { counts, checked }: Change, part: Chang
 
 export function changeSummary(texts: Texts, change: Change): string {
   const { t } = texts;
-  const figures = followerParts(change).map(
-    (part) => `${t(`parts.${part}`)}:\u00a0${partCount(texts, change, part)}`,
+  // A line breaks only between two figures.
+  const figures = followerParts(change).map((part) =>
+    `${t(`parts.${part}`)}: ${partCount(texts, change, part)}`.replace(/ /g, '\u00a0'),
   );
   return figures.join('\u00a0· ') || t(change.checked === null ? 'change.nothing' : 'change.nothingKnown');
 }

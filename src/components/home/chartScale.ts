@@ -8,6 +8,8 @@ export const BOTTOM = HEIGHT - 24;
 
 const RIGHT_MARGIN = 7;
 const DIGIT_WIDTH = 7.5;
+/** On a shorter axis, the loss of one follower would look like the loss of all. */
+const SHORTEST_AXIS = 5;
 
 /** Turns days, by their index among the points, and counts into places on the chart. */
 export type ChartScale = {
@@ -19,7 +21,8 @@ export type ChartScale = {
 
 export function chartScale(points: CurvePoint[], width: number, format: Formats): ChartScale {
   const counts = points.map((point) => point.count);
-  const ticks = roundTicks(Math.min(...counts), Math.max(...counts));
+  const most = Math.max(...counts);
+  const ticks = roundTicks(Math.max(0, Math.min(...counts, most - SHORTEST_AXIS)), most);
   const [low, high] = [ticks[0], ticks[ticks.length - 1]];
 
   const left = format.number(high).length * DIGIT_WIDTH + 8;

@@ -28,6 +28,8 @@ type AccountListProps = {
   above?: ReactNode;
   hint?: string;
   empty: ReactNode;
+  /** The exports cannot give this list. `empty` says so, also while a search is on. */
+  unknown?: boolean;
   swipeable?: boolean;
 };
 
@@ -40,6 +42,7 @@ export function AccountList({
   above,
   hint,
   empty,
+  unknown,
   swipeable,
 }: AccountListProps): ReactNode {
   const { t } = useTexts();
@@ -52,7 +55,10 @@ export function AccountList({
   const page = answer?.selection === selection ? answer : undefined;
   const { accounts = [], counts = {} } = page ?? {};
   const share = useShareList(selection, title, page?.search ?? search);
-  const isEmpty = page?.search === '' && accounts.length === 0;
+  const isEmpty = accounts.length === 0 && (unknown || page?.search === '');
+  const total = totalOf(counts);
+  // Accounts that stand apart have their own count, and a 0 above them would read as a mistake.
+  const summary = [total > 0 && t('lists.count', { count: total }), hint].filter(Boolean).join(' · ');
 
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<ListedAccount>) => (
@@ -81,15 +87,15 @@ export function AccountList({
       {above}
       <View style={[shared.line, styles.tools, isEmpty && styles.hidden]}>
         <View style={shared.fill}>
-          <SearchField firstText={firstSearch} onSearch={setSearch} />
+          <SearchField
+            firstText={firstSearch}
+            autoFocus={selection.kind === 'everyone' && firstSearch === ''}
+            onSearch={setSearch}
+          />
         </View>
         {accounts.length > 0 && <RoundButton icon="share-outline" label={t('share.title')} onPress={share} />}
       </View>
-      {accounts.length > 0 && (
-        <AppText kind="note">
-          {[t('lists.count', { count: totalOf(counts) }), hint].filter(Boolean).join(' · ')}
-        </AppText>
-      )}
+      {accounts.length > 0 && summary !== '' && <AppText kind="note">{summary}</AppText>}
     </View>
   );
 
