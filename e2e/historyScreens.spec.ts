@@ -113,7 +113,7 @@ tour('the import screens are accessible', async ({ app, t, check }) => {
   );
   await app.choose(t.question.notSure);
   await app.save();
-  await check('home-unchecked', like(t.change.checked_other));
+  await check('home-unchecked', app.button(like(t.news.since)).filter({ hasText: 'recent7' }));
   await app.tap(like(t.news.since));
   await check('change-unchecked', app.rows());
   await app.back();
