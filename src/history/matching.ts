@@ -2,7 +2,7 @@
 // same second are ever compared, and names are never compared for likeness.
 import { perList, type PerList } from '../exports/types';
 import { forEachPaced, type Pace } from '../utils/pace';
-import { isDeleted, isListed, latestIn, listedIn, otherList, stands } from './account';
+import { isDeleted, isListed, latestIn, listedIn, nextFollow, otherList, stands } from './account';
 import {
   candidates,
   claim,
@@ -33,10 +33,17 @@ function claimKnownNames(matching: Matching, group: Group): void {
   claimByName(matching, group, (follow) => follow.account.name);
 }
 
+/** The account followed again, and the other list has had it under that name from before then until now. */
+function hasKeptItsName(follow: Follow): boolean {
+  const next = nextFollow(follow);
+  const twin = listedIn(follow.account, otherList(follow.list));
+  return next !== undefined && twin !== undefined && twin.firstSeen < next.firstSeen;
+}
+
 function claimUnsharedSecond(matching: Matching, group: Group): void {
   const pair = group.shared ? null : lonePair(group);
 
-  if (pair) {
+  if (pair && !hasKeptItsName(pair.follow)) {
     claim(matching, group, pair.follow, pair.name);
   }
 }
