@@ -60,17 +60,8 @@ export default function HomeScreen(): ReactNode {
     </>
   );
 
-  // A new key puts the screen back at its top.
-  return (
-    <TabScreen key={visit} title={t('tabs.home')} actions={actions}>
-      <ExportStatus latest={latest} ageDays={ageDays} />
-      {unanswered && <OpenQuestion snapshot={unanswered} isLatest={unanswered === latest} />}
-      {change && <NewsCard change={change} leavers={overview.leavers} leftEarlier={overview.leftEarlier} />}
-      {requestIsOnTop && <RequestExportButton />}
-      <Numbers overview={overview} />
-      {!change && <Callout body={t('secondExport.home')} />}
-      <FollowerHistory latest={latest} />
-
+  const links = (
+    <>
       {change && (
         <View>
           <MenuRow
@@ -91,6 +82,19 @@ export default function HomeScreen(): ReactNode {
         <Button label={t('common.openExport')} icon="folder-open-outline" onPress={openExport} />
         {!requestIsOnTop && latest.complete.followers && <RequestExportButton look="secondary" />}
       </Section>
+    </>
+  );
+
+  // A new key puts the screen back at its top.
+  return (
+    <TabScreen key={visit} title={t('tabs.home')} actions={actions}>
+      <ExportStatus latest={latest} ageDays={ageDays} />
+      {unanswered && <OpenQuestion snapshot={unanswered} isLatest={unanswered === latest} />}
+      {change && <NewsCard change={change} leavers={overview.leavers} leftEarlier={overview.leftEarlier} />}
+      {requestIsOnTop && <RequestExportButton />}
+      <Numbers overview={overview} />
+      {!change && <Callout body={t('secondExport.home')} />}
+      <FollowerHistory latest={latest} below={links} />
     </TabScreen>
   );
 }

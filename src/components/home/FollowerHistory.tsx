@@ -13,11 +13,15 @@ import { Section } from '../Section';
 import { Segments } from '../Segments';
 import { HistoryChart } from './HistoryChart';
 
-type FollowerHistoryProps = { latest: Snapshot };
+type FollowerHistoryProps = {
+  latest: Snapshot;
+  /** Appears with the chart, which would otherwise push it away from under a finger. */
+  below: ReactNode;
+};
 
 const RANGES = Object.keys(CHART_RANGES) as ChartRange[];
 
-export function FollowerHistory({ latest }: FollowerHistoryProps): ReactNode {
+export function FollowerHistory({ latest, below }: FollowerHistoryProps): ReactNode {
   const { t } = useTexts();
   const dispatch = useDispatch();
   const chosen = useAppState((state) => state.ui.chartRange);
@@ -26,24 +30,31 @@ export function FollowerHistory({ latest }: FollowerHistoryProps): ReactNode {
   const range = ranges.includes(chosen) ? chosen : 'all';
   const points = useQuery(useCallback((sql: Sql) => readChart(sql, range), [range]));
 
-  if (!points?.length) {
+  if (!points) {
     return null;
+  }
+
+  if (points.length === 0) {
+    return below;
   }
 
   const hasMinimums = points.some(({ certainty }) => certainty === 'atLeast');
 
   return (
-    <Section title={t('chart.title')}>
-      <HistoryChart points={points} />
-      <Segments
-        values={ranges}
-        current={range}
-        label={(each) => t(`chart.${each}`)}
-        onChange={(chartRange) => dispatch(uiChanged({ chartRange }))}
-      />
-      <AppText kind="note">
-        {t('chart.marks')} {hasMinimums && t('chart.dashed')}
-      </AppText>
-    </Section>
+    <>
+      <Section title={t('chart.title')}>
+        <HistoryChart points={points} />
+        <Segments
+          values={ranges}
+          current={range}
+          label={(each) => t(`chart.${each}`)}
+          onChange={(chartRange) => dispatch(uiChanged({ chartRange }))}
+        />
+        <AppText kind="note">
+          {t('chart.marks')} {hasMinimums && t('chart.dashed')}
+        </AppText>
+      </Section>
+      {below}
+    </>
   );
 }
