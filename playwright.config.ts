@@ -15,6 +15,8 @@ const chromium =
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // The default is half the cores, which is one in CI, and a test spends much of its time waiting.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 240_000,
   expect: { timeout: 20_000 },

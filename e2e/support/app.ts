@@ -20,7 +20,6 @@ export class App {
     this.page.getByRole(role, { name, exact: typeof name === 'string' }).and(this.inFront());
   button = (name) => this.control('button', name);
   tap = (name) => this.button(name).click();
-  tab = (name) => this.control('tab', name).click();
   at = (title) => this.control('heading', title).waitFor();
   back = () => this.tap(this.texts.common.back);
   answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
@@ -31,6 +30,12 @@ export class App {
   choose = (label) => this.control('radio', label).click();
   chart = () => this.page.getByRole('img', { name: new RegExp(`^${this.texts.chart.title}`) });
   news = () => this.button(/Since \w{3}.\d/);
+
+  /** Waits for the switch, as the tab that is left may have controls of the same names. */
+  async tab(name) {
+    await this.control('tab', name).click();
+    await expect(this.control('tab', name)).toHaveAttribute('aria-selected', 'true');
+  }
 
   /** `pick` is a path, or files as `{ name, bytes }`. */
   async pick(pick, button = this.texts.common.openExport) {
