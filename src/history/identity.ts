@@ -32,6 +32,7 @@ export function splitOffSuccessor(ledger: Ledger, returned: Follow): void {
       : follow.firstSeen >= next.firstSeen,
   );
   move(ledger, later, successor);
+  ledger.splitOff.push(successor);
 
   successor.renames = account.renames.filter((rename) => rename.position > next.firstSeen);
   account.renames = account.renames.filter((rename) => rename.position <= next.firstSeen);
@@ -45,10 +46,11 @@ export function releaseListed(ledger: Ledger, account: Account, list: Follow['li
 
   if (stale && isListed(stale)) {
     move(ledger, [stale], ledger.create(stale.name));
+    ledger.splitOff.push(stale.account);
   }
 }
 
-/** `renamed` has just given its account a name that the other list already knew as another account's. */
+/** `renamed` has given its account a name that the other list knows as another account's. */
 export function mergeNamesake(ledger: Ledger, renamed: Follow): void {
   const { account, list } = renamed;
   const twin = ledger.listed(otherList(list), account.name);
@@ -78,6 +80,21 @@ export function mergeNamesake(ledger: Ledger, renamed: Follow): void {
     .filter((follow) => !isListed(follow))
     .sort((a, b) => a.firstSeen - b.firstSeen);
   account.follows = [...past, twin, renamed];
+}
+
+/** A split can part two follows that the export lists under one name. They are one account. */
+export function rejoinSplitOff(ledger: Ledger): void {
+  // A merge can split off another account, which this loop then reaches too.
+  for (const account of ledger.splitOff) {
+    const [follow, ...others] = account.follows.filter(isListed);
+    const twin = follow && others.length === 0 && ledger.listed(otherList(follow.list), follow.name);
+
+    if (twin) {
+      mergeNamesake(ledger, twin);
+    }
+  }
+
+  ledger.splitOff.length = 0;
 }
 
 /** A deleted account keeps its last name, and neither deletion nor its undoing counts as a rename. */

@@ -34,6 +34,8 @@ class Index<Key, Value extends object> {
 export class Ledger {
   /** Accounts to write. One left without follows was merged into another, and is to be removed. */
   readonly changed: Account[] = [];
+  /** Accounts that the current step has split off from others. */
+  readonly splitOff: Account[] = [];
   /** Follows that the latest export does not list and that have not ended. */
   readonly missing = perList(() => new Set<Follow>());
   /** An account that came without its settled follows was revised, so the step's outcome is void. */

@@ -1,8 +1,9 @@
-import { LISTS } from '../exports/types';
+import { LISTS, type ListName } from '../exports/types';
 import { forEachPaced, type Pace } from '../utils/pace';
-import { addArrivals } from './arrivals';
+import { addArrivals, type Unplaced } from './arrivals';
 import { judgeCoverage } from './coverage';
 import { endMissing } from './ends';
+import { rejoinSplitOff } from './identity';
 import type { Ledger } from './ledger';
 import { matchBySecond } from './matching';
 import type { Delta, JudgedSnapshot, Outline, OwnActions, Snapshot, Verdict } from './types';
@@ -37,10 +38,14 @@ export async function step(
   await unlistDropped(ledger, next, pace.share(0, 0.1));
   const matches = await matchBySecond(ledger, delta, snapshot.position, pace.share(0.1, 0.2));
 
+  const arrive = (list: ListName): Promise<Unplaced> =>
+    addArrivals(ledger, { list, added: delta[list].added, matches, earlier }, pace.share(0.2, 0.9));
+  const unplaced = { followers: await arrive('followers'), following: await arrive('following') };
+  rejoinSplitOff(ledger);
+
   for (const list of LISTS) {
-    const { added } = delta[list];
-    const unplaced = await addArrivals(ledger, { list, added, matches, earlier }, pace.share(0.2, 0.9));
-    await endMissing(ledger, { list, snapshot, earlier, unplaced, ownActions }, pace.share(0.9, 1));
+    const ending = { list, snapshot, earlier, unplaced: unplaced[list], ownActions };
+    await endMissing(ledger, ending, pace.share(0.9, 1));
   }
 
   const carried = ledger.missing.followers.size;

@@ -38,3 +38,15 @@ test.each([
 ])('it is a rename where %s', async (_, exports, mutual) => {
   expect(await outcomeOf(...exports)).toEqual({ renamed: [['a', 'b']], notFollowingBack: [], mutual });
 });
+
+test('two mutuals who were taken for one are both mutuals once an export lists both', async () => {
+  const { notFollowingBack, mutual } = await outcomeOf(
+    [{ a: T }, { a: U }],
+    [{ b: T }, { b: V }],
+    [
+      { a: T, b: T },
+      { a: U, b: V },
+    ],
+  );
+  expect({ notFollowingBack, mutual }).toEqual({ notFollowingBack: [], mutual: ['a', 'b'] });
+});
