@@ -62,7 +62,7 @@ test('Trend shows unknown losses as unknown, the span that known ones cover, and
   await expect(app.button(/^Week 10, 2026/)).toHaveText(/unknownunknown$/);
   await expect(app.button(/^Week 11, 2026/)).toHaveText(/unknown\+1$/);
   await expect(app.button(/^Week 12, 2026/)).toHaveText(/−10Left: Mar.4 – Mar.18,.2026$/);
-  await expect(app.button(/^Week 13, 2026/)).toHaveText(/−1\+2Left: Mar.18 – Mar.25,.2026Net \+1$/);
+  await expect(app.button(/^Week 13, 2026/)).toHaveText(/−1\+2Left: Mar.18 – Mar.25,.2026Net about \+1$/);
   await expect(app.button(/^Week 13, 2026/)).toContainText(/Until Mar.25/);
 
   await app.tap(/^Week 11, 2026/);

@@ -13,7 +13,7 @@ export type TrendRow = Period & {
   gainedAtLeast: boolean;
   /** Null where no export shows who left. */
   lost: PeriodLosses | null;
-  /** Null unless both sides are known, over much the same time. */
+  /** An estimate, since the losses' span is not quite the period. Null unless both sides are known. */
   net: number | null;
 };
 

@@ -72,7 +72,11 @@ export function TrendBars({ row, title, note, longest, onPress }: TrendBarsProps
       {lost && (
         <View style={styles.line}>
           <AppText kind="note">{t('trend.covers', { span: dayRange(texts, lost.after, lost.by) })}</AppText>
-          {net !== null && <AppText kind="chip">{t('trend.net', { net: signed(texts, net) })}</AppText>}
+          {net !== null && (
+            <AppText kind="chip">
+              {t('trend.net', { net: hedged(texts, signed(texts, net), 'about') })}
+            </AppText>
+          )}
         </View>
       )}
     </Tappable>
