@@ -4,12 +4,15 @@ import type { Extremes, Outline } from './types';
 /** No rule counts further than this. */
 export const OUTLINE_SIZE = 10;
 
-export function extremesOf(seconds: ArrayLike<number>): Extremes {
-  const ascending = new Float64Array(seconds).sort();
+function endsOf(ascending: Float64Array): Extremes {
   return {
     oldest: Array.from(ascending.subarray(0, OUTLINE_SIZE)),
     newest: Array.from(ascending.subarray(-OUTLINE_SIZE)).reverse(),
   };
+}
+
+export function extremesOf(seconds: number[]): Extremes {
+  return endsOf(new Float64Array(seconds).sort());
 }
 
 /** Leaves out the undated follows, and those that are dated in the future. */
@@ -20,7 +23,7 @@ function datedExtremes(seconds: number[], { oldest, newest }: ListFacts): Extrem
     return extremesOf([]);
   }
 
-  return extremesOf(ascending.subarray(ascending.indexOf(oldest), ascending.lastIndexOf(newest) + 1));
+  return endsOf(ascending.subarray(ascending.indexOf(oldest), ascending.lastIndexOf(newest) + 1));
 }
 
 export function outlineOf({ lists, facts }: CheckedExport): Outline {
