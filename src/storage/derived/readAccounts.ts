@@ -128,10 +128,14 @@ async function selectIds(sql: Sql, column: string, source: string, values?: SqlV
   return (await selectColumns<{ ids: number[] }>(sql, { ids: column }, source, given)).ids;
 }
 
-/** The accounts that share a name with the delta, and those with a carried follow. */
+/** The names under which a list still shows an account that has another name now. */
+const LAGGING_NAMES = 'SELECT listed_as FROM follows WHERE listed_as IS NOT NULL AND +last_seen IS NULL';
+
+/** The accounts that share a name with the delta or with a lagging follow, and those with a carried follow. */
 async function findByName(sql: Sql, delta: Delta, pace: Pace): Promise<number[]> {
   const found = [
     await selectIds(sql, 'account_id', 'follows WHERE last_seen IS NOT NULL AND ended_by IS NULL'),
+    await selectIds(sql, 'id', `accounts WHERE name IN (${LAGGING_NAMES})`),
   ];
 
   for (const { names } of LISTS.flatMap((list) => [delta[list].dropped, delta[list].added])) {

@@ -50,3 +50,16 @@ test('two mutuals who were taken for one are both mutuals once an export lists b
   );
   expect({ notFollowingBack, mutual }).toEqual({ notFollowingBack: [], mutual: ['a', 'b'] });
 });
+
+test('a follow that lagged under a name joins the follower of that name, whom the export leaves unchanged', async () => {
+  const { notFollowingBack, mutual } = await outcomeOf(
+    [{ a: T }, { a: U }],
+    [{ b: T }, { a: U }],
+    [{ a: T, b: T }, { a: U }],
+    [
+      { a: T, b: T },
+      { a: U, b: LATEST },
+    ],
+  );
+  expect({ notFollowingBack, mutual }).toEqual({ notFollowingBack: [], mutual: ['a', 'b'] });
+});
