@@ -5,8 +5,8 @@ import { inBatches, type Pace } from '../utils/pace';
 
 export const KEY_ROUNDS = 210_000;
 
-/** About 30 ms without a JIT. */
-const ROUNDS_PER_BATCH = 500;
+/** About 6 ms without a JIT. */
+const ROUNDS_PER_BATCH = 100;
 const FIRST_BLOCK = Uint8Array.of(0, 0, 0, 1);
 
 const BLOCK_BYTES = 64;

@@ -49,7 +49,7 @@ CREATE TABLE accounts (
   deleted INTEGER NOT NULL DEFAULT 0,
   former_names TEXT -- one a line, latest first
 );
-CREATE INDEX accounts_by_name ON accounts (name);
+CREATE INDEX accounts_by_name ON accounts (name, former_names); -- with all that a search reads
 CREATE INDEX accounts_followed ON accounts (relation, following_since) WHERE following_since IS NOT NULL;
 
 CREATE TABLE renames (

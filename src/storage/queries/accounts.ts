@@ -53,19 +53,24 @@ function searchText(search: string): string {
 const FITS = '(instr(name, ?) OR instr(former_names, ?))';
 
 /** The query from FROM onwards, with its parameters. */
-function sourceOf({ events, where }: SelectionSql, text: string): { source: string; params: string[] } {
+function sourceOf(
+  { events, where }: SelectionSql,
+  text: string,
+  purpose: 'list' | 'count',
+): { source: string; params: string[] } {
   const params = text ? [text, text] : [];
 
   if (!events) {
     return { source: `accounts a WHERE ${where} AND ${text ? FITS : 1}`, params };
   }
 
-  // The LEFT JOIN makes SQLite start from the events, and leave out the accounts where it only counts.
   // One letter soon fills a page. For more, a pass over all names beats looking up each event's, and the +
   // keeps that pass a filter.
-  const fits = text.length > 1 ? `+e.account_id IN (SELECT id FROM accounts WHERE ${FITS})` : FITS;
-  const tables = `${events} e LEFT JOIN accounts a ON a.id = e.account_id`;
-  return { source: `${tables} WHERE ${text ? fits : 1} AND ${where}`, params };
+  const looksUpNames = text.length === 1;
+  const fits = looksUpNames ? FITS : `+e.account_id IN (SELECT id FROM accounts WHERE ${FITS})`;
+  // CROSS JOIN makes SQLite start from the events.
+  const join = purpose === 'list' || looksUpNames ? 'CROSS JOIN accounts a ON a.id = e.account_id' : '';
+  return { source: `${events} e ${join} WHERE ${text ? fits : 1} AND ${where}`, params };
 }
 
 export async function listAccounts(
@@ -76,7 +81,7 @@ export async function listAccounts(
   const query = selectionSql(selection);
   const { events, once = '1', order, sections } = query;
   const text = searchText(options.search ?? '');
-  const { source, params } = sourceOf(query, text);
+  const { source, params } = sourceOf(query, text, 'list');
   const eventColumns = Object.entries(EVENT_COLUMNS).map(
     ([name, column]) => `${events ? column : 'NULL'} AS "${name}"`,
   );
@@ -104,7 +109,7 @@ export async function countSections(
 ): Promise<SectionCounts> {
   const query = selectionSql(selection);
   const { once, sections } = query;
-  const { source, params } = sourceOf(query, searchText(search));
+  const { source, params } = sourceOf(query, searchText(search), 'count');
 
   const rows = await sql.all<{ section: number; count: number }>(
     `SELECT ${sections?.index ?? 0} AS section, count(${once ? 'DISTINCT e.account_id' : '*'}) AS count

@@ -39,7 +39,7 @@ export type Selection =
 
 export type Section = 'main' | 'notConfirmed' | 'possibly' | (typeof LOSS_GROUPS)[number];
 
-/** The accounts are `a`. In a list of events, each account's event is `e`. */
+/** The accounts are `a`. In a list of events, each account's event is `e`, and only `order` may use `a`. */
 export type SelectionSql = {
   /** A table or subquery with the columns of `events`. */
   events?: string;
@@ -63,7 +63,8 @@ export const IS_DONE = isDoneBetween(
   '(SELECT max(exported_at) FROM snapshots)',
   String(Number.MAX_SAFE_INTEGER),
 );
-export const IS_IGNORED = 'a.id IN (SELECT account_id FROM marks WHERE ignored AND account_id IS NOT NULL)';
+const IGNORED_IDS = '(SELECT account_id FROM marks WHERE ignored AND account_id IS NOT NULL)';
+export const IS_IGNORED = `a.id IN ${IGNORED_IDS}`;
 
 const IS_FOLLOWED = 'a.following_since IS NOT NULL';
 const NEWEST_FOLLOWED_FIRST = 'a.following_since DESC, a.id';
@@ -139,7 +140,7 @@ function followUnfollowSql(windowDays: number): SelectionSql {
   const place = `row_number() OVER (PARTITION BY account_id ORDER BY ${isOnlyPossible(windowDays)}, position DESC)`;
   return {
     events: `(SELECT *, ${place} AS place FROM events WHERE ${withinWindow(windowDays)})`,
-    where: `e.place = 1 AND NOT ${IS_IGNORED}`,
+    where: `e.place = 1 AND e.account_id NOT IN ${IGNORED_IDS}`,
     order: 'e.position DESC, a.id',
     sections: { names: ['main', 'possibly'], index: isOnlyPossible(windowDays) },
   };
@@ -157,8 +158,7 @@ function doneSql(position: number, follow: string): SelectionSql {
 export function selectionSql(selection: Selection): SelectionSql {
   switch (selection.kind) {
     case 'everyone':
-      // With the +, SQLite reads the table in one pass instead of a row at a time through the names' index.
-      return { where: '1', order: '+a.name' };
+      return { where: '1', order: 'a.name' };
     case 'followers':
       return { where: 'a.follower_since IS NOT NULL', order: 'a.follower_since DESC' };
     case 'notFollowedBack':
@@ -182,7 +182,7 @@ export function selectionSql(selection: Selection): SelectionSql {
       return {
         events: `(SELECT e.* FROM accounts a CROSS JOIN events e ON e.account_id = a.id
           WHERE ${IS_FOLLOWED} AND a.you_still_follow)`,
-        where: `+e.kind = ${quoted(['lost'])} AND NOT ${IS_IGNORED}`,
+        where: `+e.kind = ${quoted(['lost'])} AND e.account_id NOT IN ${IGNORED_IDS}`,
         once: isLastEvent(['lost']),
         order: 'e.position DESC, a.id',
       };
